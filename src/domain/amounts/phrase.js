@@ -1,0 +1,44 @@
+import { QUANTITY_PATTERN, parseQuantity } from "./quantity.js";
+import { findUnit, takeUnit } from "./units.js";
+
+const LEADING_QUANTITY = new RegExp(`^(${QUANTITY_PATTERN})[ -]?`, "i");
+const JOINING_WORD = /^,? ?(?:(?:plus|and|y|m[aá]s) |\+ ?)?/i;
+const THOUSANDS_COMMA = /\b([1-9]\d{0,2}),(\d{3})\b/g;
+
+/** Like `parseQuantity`, with the unit to settle "1,250": nobody measures 1.25 g to the milligram. */
+export function parseQuantityOf(text, unit) {
+  if (unit?.id !== "g" && unit?.id !== "ml") return parseQuantity(text);
+  // By the same token "1.500 g" is probably 1500 written in Spanish, but not surely.
+  if (/\b[1-9]\d{0,2}\.\d\d0(?![\d,])/.test(text)) return null;
+  return parseQuantity(text) ?? parseQuantity(text.replace(THOUSANDS_COMMA, "$1$2"));
+}
+
+function takeSimpleAmount(text) {
+  const match = LEADING_QUANTITY.exec(text);
+  if (!match) return null;
+  const taken = takeUnit(text.slice(match[0].length));
+  const quantity = parseQuantityOf(match[1], taken?.unit);
+  return quantity && { ...quantity, rest: text.slice(match[1].length), ...taken };
+}
+
+/**
+ * The amount that `text` starts with, as `{qty, qtyMax?, unit?, written?, rest}`, or null.
+ * "1 lb 4 oz" and "1 cup plus 2 tbsp" are added up, and marked `isSum`.
+ */
+export function takeAmount(text) {
+  const first = takeSimpleAmount(text);
+  if (!first?.unit?.size || first.qtyMax) return first;
+  const second = takeSimpleAmount(first.rest.replace(JOINING_WORD, ""));
+  if (!second?.unit?.size || second.qtyMax) return first;
+  const [major, minor] = [first.unit, second.unit];
+  const ratio = Math.round(major.size / minor.size);
+  // "1/2 lb 8 oz" says the same thing twice.
+  const isRemainder = second.qty < ratio && second.qty < first.qty * ratio;
+  if (major.kind !== minor.kind || major.system !== minor.system || !isRemainder) return first;
+
+  const inMinor = first.qty * ratio + second.qty;
+  const sum = Number.isInteger((inMinor / ratio) * 4)
+    ? { qty: inMinor / ratio, unit: major }
+    : { qty: inMinor, unit: minor.id === "oz" ? findUnit("oz wt") : minor };
+  return { ...sum, rest: second.rest, isSum: true };
+}
