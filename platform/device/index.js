@@ -1,0 +1,47 @@
+import { Mutex } from "async-mutex";
+import { getRandomValues, randomUUID } from "expo-crypto";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { getLocales } from "expo-localization";
+import { addNetworkStateListener } from "expo-network";
+import { reportFailure } from "../reportFailure.js";
+import { onSleep, onWake } from "./appState.js";
+
+const AWAKE_TAG = "ninthpan";
+
+function createKeepAwake() {
+  const inOrder = new Mutex();
+  let wanted = false;
+  const apply = () =>
+    inOrder
+      .runExclusive(() => (wanted ? activateKeepAwakeAsync : deactivateKeepAwake)(AWAKE_TAG))
+      .catch(reportFailure("change the screen's timeout"));
+
+  // Android refuses either call while the app has no activity.
+  onWake(apply);
+  return (on) => {
+    wanted = on;
+    return apply();
+  };
+}
+
+function createNetworkEvents() {
+  const callbacks = new Set();
+  // Never removed: iOS can stop reporting for good once its last listener has gone.
+  addNetworkStateListener(() => callbacks.forEach((callback) => callback()));
+  return (callback) => {
+    callbacks.add(callback);
+    return () => void callbacks.delete(callback);
+  };
+}
+
+export function createDevice() {
+  return {
+    newId: () => randomUUID(),
+    randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+    keepAwake: createKeepAwake(),
+    onWake,
+    onSleep,
+    onNetworkChange: createNetworkEvents(),
+    language: () => getLocales()[0]?.languageCode ?? "en",
+  };
+}

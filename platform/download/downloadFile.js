@@ -1,0 +1,33 @@
+import { File } from "expo-file-system";
+import { untilSilent } from "./untilSilent.js";
+
+export const PARTIAL_SUFFIX = ".part";
+
+/** Android writes straight into its target, so a file takes its name only once it is whole. */
+export async function downloadFile({ url, headers }, directory, name) {
+  directory.create({ idempotent: true, intermediates: true });
+  const partial = new File(directory, name + PARTIAL_SUFFIX);
+  const whole = new File(directory, name);
+  let announcedBytes = 0;
+
+  try {
+    await untilSilent(({ signal, heard }) =>
+      File.downloadFileAsync(url, partial, {
+        headers,
+        signal,
+        idempotent: true,
+        onProgress({ totalBytes }) {
+          // The library's last event repeats the size on disk, whatever the server announced.
+          announcedBytes = Math.max(announcedBytes, totalBytes);
+          heard();
+        },
+      }),
+    );
+    if (partial.size < announcedBytes) throw new Error("The download was cut short");
+    await partial.move(whole, { overwrite: true });
+  } catch (error) {
+    if (partial.exists) partial.delete();
+    throw error;
+  }
+  return whole;
+}
