@@ -6,7 +6,7 @@ const BULLET = /^(?:[•·▪◦‣●☐▢]+ ?|[-*–—+]+ ?|\[ ?\] |\d{1,2}[
 const QUALIFIER =
   /^(?:~ ?|(?:about|around|approx\.?|approximately|roughly|up to|at least|(?:a )?(?:scant|heaping|heaped|generous|rounded)|optional:|opcional:|aprox\.?|aproximadamente|unos|unas) )/i;
 const PART_OF =
-  /^((?:(?:finely|freshly|fresh|grated|strained|minced|the|el|la) )*(?:juice|zest|rind|peel|seeds|leaves|kernels|jugo|zumo|ralladura|cáscara)(?: (?:and|y) (?:grated )?\p{L}+)? (?:of|from|de)) /iu;
+  /^((?:(?:finely|freshly|fresh|chopped|grated|strained|minced|the|el|la) )*(?:juice|zest|rind|peel|seeds|leaves|kernels|jugo|zumo|ralladura|cáscara)(?: (?:and|y) (?:grated )?\p{L}+)? (?:of|from|de)) /iu;
 // prettier-ignore
 const NUMBER_WORDS = {
   "one and a half": "1.5", "half an": "1/2", "half a": "1/2", "half of a": "1/2", "one half": "1/2",

@@ -34,6 +34,8 @@ const LEADING_BRACKETS = /^ ?[([]([^()[\]]*)[)\]]/;
 const LEADING_ADJECTIVE =
   /^(?:(?:very|extra)[ -])?(?:small|medium|large|big|lg|med|sm|thin|thick|heaping|heaped|level|scant|generous|rounded|packed|good|whole|fat|plump|tiny|long|fresh|full)(?:[ -]sized?)? /i;
 const SECOND_MEASURE = new RegExp(`^ ?/ ?(${QUANTITY_PATTERN} ?\\p{L}+\\.?)`, "u");
+// "5/6 mint leaves" means five or six.
+const SLASHED_RANGE = /^(?:4\/5|5\/6|6\/7|6\/8|8\/10|10\/12) /;
 // Products whose names open with a number.
 const NUMBERED_NAME =
   /^(?:00 |[\d./-]+ ?(?:%|°|percent\b|proof\b)|5[ -]spice|7[ -]?up\b|1000 island|\d+(?:st|nd|rd|th)\b|\d+[ -](?:year|day|grain)\b)/i;
@@ -72,16 +74,17 @@ function readCountOfSized(line) {
 /** "14-ounce can" and "2-inch piece" are one thing of that size. */
 function readSingleSized(line) {
   const [, size, rest] = LEADING_SIZE.exec(line) ?? [];
-  const isOneThing = /^(?:can|tin|jar|bottle|package|pkg|box|bag|container|carton|piece)\b/i.test(
-    rest ?? "",
-  );
+  const isOneThing =
+    /^(?:can|tin|jar|bottle|package|pkg|box|bag|container|carton|envelope|packet|piece)\b/i.test(
+      rest ?? "",
+    );
   return isOneThing ? sizedThing({ qty: 1 }, size, rest) : null;
 }
 
 /** "1 lb 4 oz", and a range that repeats its unit: "500 g - 600 g". */
 function readTwoPartAmount(line) {
   const amount = takeAmount(line);
-  if (amount?.isSum) return { ...amount, notes: [line.slice(0, line.length - amount.rest.length)] };
+  if (amount?.isSum) return { ...amount, notes: [] };
   const rangeWord = amount?.unit && !amount.qtyMax && /^ ?(?:[-–] ?|to |a )/.exec(amount.rest);
   const upper = rangeWord && takeAmount(amount.rest.slice(rangeWord[0].length));
   if (!upper || upper.unit !== amount.unit || upper.qty <= amount.qty) return null;
@@ -112,7 +115,7 @@ function readOrdinaryAmount(line) {
 }
 
 export function readLeadingAmount(line) {
-  if (NUMBERED_NAME.test(line)) return null;
+  if (NUMBERED_NAME.test(line) || SLASHED_RANGE.test(line)) return null;
   const sized = readCountOfSized(line) ?? readSingleSized(line);
   if (sized || LEADING_LENGTH.test(line)) return sized;
   const amount = readTwoPartAmount(line) ?? readOrdinaryAmount(line);
@@ -131,7 +134,9 @@ export function readLeadingAmount(line) {
 export function readImpliedOne(line) {
   const amount = takeDescribedUnit(line);
   if (!amount.unit || /s$/i.test(line.slice(0, line.length - amount.rest.length))) return null;
-  const standsAlone = ["pinch", "dash", "splash", "handful", "#10 can"].includes(amount.unit.id);
+  const standsAlone = ["bunch", "pinch", "dash", "splash", "handful", "#10 can"].includes(
+    amount.unit.id,
+  );
   const isMeasure = standsAlone || (amount.unit.id !== "leaf" && /^ of /i.test(amount.rest));
   return isMeasure ? { qty: 1, ...amount } : null;
 }
@@ -150,8 +155,6 @@ export function readTrailingAmount(line) {
   // A bare number needs punctuation or a plural before it, or "Licor 43" would be 43 of something.
   if (!amount.unit && !/(?:[s:–-]| x)$/i.test(name)) return null;
 
-  const number = amount.qtyMax ? `${amount.qty}-${amount.qtyMax}` : amount.qty;
-  const [parsed] = parseIngredient(`${name} ${number}`, PARSER_OPTIONS);
-  if (parsed?.quantity == null) return null;
-  return { ...amount, rest: parsed.description, notes: [amount.rest.replace(/^\)?[,;.]?/, "")] };
+  const rest = name.replace(/(?: ?[:–-]| x)$/i, "");
+  return { ...amount, rest, notes: [amount.rest.replace(/^\)?[,;.]?/, "")] };
 }

@@ -30,7 +30,7 @@ function nearestFraction(value, parts) {
 function roundDecimal(value) {
   const short = Number(value.toPrecision(4));
   if (isWithin(short, value, FLOAT_NOISE)) return short;
-  return value >= 100 ? Math.round(value) : Number(value.toPrecision(3));
+  return value >= 25 ? Math.round(value) : Number(value.toPrecision(3));
 }
 
 export function countReading(id, values) {

@@ -81,7 +81,10 @@ function ratioOf(wanted, base) {
     return (wanted.qty * wanted.unit.size) / (base.qty * base.unit.size);
   }
   const things = [countedThing(wanted), countedThing(base)];
-  const isPlainCount = things.includes("") && !things.includes("oz");
+  // "48" can count a yield's cookies, but "2 pans" cannot be set against a yield of "24".
+  const isPlainCount = things[0]
+    ? !things[1] && /^(?:portion|piece)$/.test(things[0])
+    : things[1] !== "oz";
   if (things[0] !== things[1] && !isPlainCount) return null;
   const pieces = ({ qty, unit }) => (unit?.id === "dozen" ? qty * 12 : qty);
   return pieces(wanted) / pieces(base);

@@ -1,0 +1,77 @@
+import { extname } from "node:path";
+import chardet from "chardet";
+import iconv from "iconv-lite";
+import { checkExportedRecipe } from "./book.js";
+import { looksLikeSheet, readDelimited } from "./delimited.js";
+import { cleanText } from "./draft.js";
+import { checkFileSize, checkRecipeCount } from "./guards.js";
+import { readJson } from "./json.js";
+import { Refusal, describeProblem } from "./problems.js";
+import { finishRecipe } from "./recipe.js";
+import { readText } from "./text.js";
+import { readWordDocument } from "./word.js";
+import { readWorkbook } from "./workbook.js";
+
+/** Pasted text can be anything that was on the clipboard. */
+function readAnyText(text, context) {
+  if (/^(?:\[\s*)?\{\s*"/.test(text.trimStart())) return readJson(text, context);
+  return looksLikeSheet(text) ? readDelimited(text, context) : readText(text, context);
+}
+
+const fromText = (read) => (bytes, context) =>
+  read(cleanText(iconv.decode(bytes, chardet.detect(bytes))), context);
+
+const READERS = new Map([
+  ...["csv", "tsv"].map((format) => [format, fromText(readDelimited)]),
+  ...["txt", "text", ""].map((format) => [format, fromText(readAnyText)]),
+  ...["md", "markdown"].map((format) => [format, fromText(readText)]),
+  ...["json", "jsonld", "jsonl", "ndjson"].map((format) => [format, fromText(readJson)]),
+  ...["xlsx", "xlsm"].map((format) => [format, readWorkbook]),
+  ["docx", readWordDocument],
+]);
+
+function recipesOf(drafts, context) {
+  if (!drafts.some((draft) => "exported" in draft || draft.values.name))
+    throw new Refusal("noRecipes");
+  checkRecipeCount(drafts.length);
+  return drafts.flatMap((draft) => {
+    try {
+      return [
+        "exported" in draft ? checkExportedRecipe(draft, context) : finishRecipe(draft, context),
+      ];
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      context.report(error.code, error.params, draft.row);
+      return [];
+    }
+  });
+}
+
+/**
+ * Reads one file into `{recipes, problems, questions}`. Bad input comes back as a problem.
+ * `answers` maps a question's id to one of its options, or to "ignore".
+ */
+export async function readRecipeFile({ name, bytes }, { answers = {} } = {}) {
+  const format = extname(name).slice(1).toLowerCase();
+  const problems = [];
+  const questions = [];
+  const context = {
+    file: name,
+    answers,
+    ask: (question) => questions.push(question),
+    report: (code, params, row) => problems.push(describeProblem(name, code, params, row)),
+  };
+  try {
+    if (!READERS.has(format)) throw new Refusal("unsupportedFile");
+    checkFileSize(bytes);
+    // A worker thread receives a Buffer as a plain Uint8Array.
+    const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    const drafts = await READERS.get(format)(buffer, context);
+    return { recipes: recipesOf(drafts, context), problems, questions };
+  } catch (error) {
+    // The ZIP, XML and encoding libraries each throw errors of their own for a damaged file.
+    if (error instanceof Refusal) context.report(error.code, error.params, error.row);
+    else context.report("damagedFile", { format: format.toUpperCase() || "TXT" });
+    return { recipes: [], problems, questions };
+  }
+}
