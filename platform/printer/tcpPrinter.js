@@ -9,8 +9,8 @@ const CONNECT_ATTEMPTS = 3;
 const CONNECT_PAUSE_MS = 150;
 const IDENTITY_WAIT_MS = 1000;
 
-function startDeadline(timeoutMs) {
-  const end = performance.now() + timeoutMs;
+function startDeadline() {
+  const end = performance.now() + PRINTER_TIMEOUT_MS;
   return () => Math.max(0, end - performance.now());
 }
 
@@ -55,13 +55,13 @@ function failure(error, mayHavePrinted) {
  * A LabelPrinter over raw TCP. A write proves nothing, so a job counts as accepted only when the
  * printer reports itself healthy before it and again after it. Job bytes are never sent twice.
  */
-export function createTcpPrinter({ connect, timeoutMs = PRINTER_TIMEOUT_MS }) {
+export function createTcpPrinter({ connect }) {
   const oneAtATime = new Mutex();
 
   function withHealthyPrinter(settings, work) {
     return oneAtATime.runExclusive(async () => {
       const language = LANGUAGES[settings.language];
-      const timeLeft = startDeadline(timeoutMs);
+      const timeLeft = startDeadline();
       const connection = await reach(connect, settings, timeLeft);
       try {
         await requireHealthy(connection, language, timeLeft);
@@ -82,7 +82,7 @@ export function createTcpPrinter({ connect, timeoutMs = PRINTER_TIMEOUT_MS }) {
           mayHavePrinted = true;
           await requireHealthy(connection, language, timeLeft);
           // Fifty labels sent one by one outlast a single deadline.
-          timeLeft = startDeadline(timeoutMs);
+          timeLeft = startDeadline();
         }
       });
       return { outcome: "accepted" };

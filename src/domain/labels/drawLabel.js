@@ -5,7 +5,7 @@ import { typeset } from "./typeset.js";
 
 export { bitmapPath } from "./bitmap.js";
 
-export function drawField(bitmap, field) {
+function drawField(bitmap, field) {
   const { placed, scaleX, scaleY } = typeset(field);
   for (const { glyph, x, y } of placed) fillRuns(bitmap, glyphRuns(glyph, scaleX, scaleY), x, y);
 }
