@@ -9,13 +9,13 @@ body {
 }
 
 main {
-  box-sizing: border-box;
-  padding: 8px 8px 1px;
+  display: flow-root;
 }
 
 main > div {
   position: relative;
-  margin-bottom: 8px;
+  /* Gaps grow with the pages, so that zooming can keep its place by proportion. */
+  margin: 1%;
   background: white;
 }
 
