@@ -141,3 +141,16 @@ test("our own export passes through untouched", async () => {
   );
   assert.deepEqual([withoutSources(result), codesOf(result)], [[recipe], ["brokenRow"]]);
 });
+
+test("a recipe jotted without labels or full stops still parts into list and steps", async () => {
+  for (const text of [
+    "Aioli\nSalt\n4 yolks\n2 cups oil\nWhisk until thick\nChill",
+    "Aioli\n\nSalt\n4 yolks\n2 cups oil\n\nWhisk until thick\nChill",
+  ]) {
+    const [{ name, ingredients, procedureEn }] = (await read("pasted.txt", text)).recipes;
+    assert.deepEqual(
+      [name, ingredients.map(({ item }) => item), procedureEn],
+      ["Aioli", ["Salt", "yolks", "oil"], "Whisk until thick\nChill"],
+    );
+  }
+});

@@ -116,3 +116,20 @@ test("a workbook or document with a corrupt byte is read or refused", async () =
   );
   await fc.assert(property, { seed: 9, numRuns: 100 });
 });
+
+test("a named range over the whole sheet is not expanded", async () => {
+  const zip = await JSZip.loadAsync(
+    await workbookOf({
+      S: [
+        ["Name", "Ingredients"],
+        ["Brine", "salt"],
+      ],
+    }),
+  );
+  const names =
+    '<definedNames><definedName name="All">S!$A$1:$XFD$1048576</definedName></definedNames>';
+  const xml = await zip.file("xl/workbook.xml").async("string");
+  zip.file("xl/workbook.xml", xml.split("</sheets>").join(`</sheets>${names}`));
+  const { recipes } = await read("a.xlsx", await zip.generateAsync({ type: "nodebuffer" }));
+  assert.equal(recipes[0].name, "Brine");
+});

@@ -265,3 +265,33 @@ test("a shelf life rounds to the safe side", async () => {
   }
   assert.equal((await readCell("Shelf life (hours)", "48")).shelfLifeDays, 2);
 });
+
+test("allergen tick columns are read, and a doubtful one leaves them unchecked", async () => {
+  const { recipes } = await read(
+    "a.csv",
+    "Name,Method,Milk,Egg,May contain\nA,Mix,x,no,\nB,Mix,,yes,peanut\nC,Mix",
+  );
+  assert.deepEqual(
+    recipes.map(({ allergens, allergensStale }) => [allergens, allergensStale]),
+    [
+      [["milk"], undefined],
+      [["egg", "peanut"], true],
+      [null, undefined],
+    ],
+  );
+});
+
+test("numbered columns, and a list with labels beside it, keep every ingredient", async () => {
+  const sheets = [
+    "Name,Ingredient 1,Qty 1,Ingredient 2,Qty 2,Allergens\nSour,Gin,2 oz,Lime,1 oz,egg",
+    "Name:,Sour\nIngredient,Qty,,Allergens:,Egg\nGin,2 oz,,Station:,Bar\nLime,1 oz",
+  ];
+  for (const csv of sheets) {
+    const [{ ingredients, allergens }] = (await read("a.csv", csv)).recipes;
+    assert.deepEqual(ingredients, [
+      { qty: 2, unit: "oz", item: "Gin" },
+      { qty: 1, unit: "oz", item: "Lime" },
+    ]);
+    assert.deepEqual(allergens, ["egg"]);
+  }
+});

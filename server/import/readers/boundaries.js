@@ -23,6 +23,15 @@ function couldBeTitle(token) {
   );
 }
 
+/** Whether a line just above the first amount ("Salt", "For the dough:") is in the list, and no title. */
+function opensList(token, above, below) {
+  if (!above || token.field) return false;
+  if (token.list === "bullet" || readIngredientHeading(token.text)) return true;
+  const hasTitleAbove =
+    couldBeTitle(above) || ["name", "yieldText", "servings"].includes(above.field);
+  return hasTitleAbove && !token.level && !below.afterGap && couldBeTitle(token);
+}
+
 /** Recipes typed without an "Ingredients" line get one above each run of amounts. */
 export function markUnlabelledIngredients(tokens) {
   if (tokens.some(({ field }) => field === "ingredients")) return tokens;
@@ -33,17 +42,11 @@ export function markUnlabelledIngredients(tokens) {
     if (isAmount && !isInList) {
       const run = tokens.slice(index, index + 4).filter(isAmountLine);
       isInList = run.length > 1 && run.some(({ text }) => readIngredientLine(text).unit);
-      // "- Salt" and "For the dough:" just above the first amount belong to the list.
       const above = [];
-      while (
-        isInList &&
-        marked.length > 1 &&
-        !marked.at(-1).field &&
-        (marked.at(-1).list === "bullet" || readIngredientHeading(marked.at(-1).text))
-      ) {
+      while (isInList && opensList(marked.at(-1), marked.at(-2), above.at(-1) ?? token))
         above.push(marked.pop());
-      }
-      if (isInList) marked.push({ text: "", row: token.row, field: "ingredients", value: "" });
+      if (isInList)
+        marked.push({ text: "", row: token.row, field: "ingredients", value: "", isImplied: true });
       above.reverse().forEach((each) => marked.push(each));
     } else if (
       !isAmount &&
@@ -58,14 +61,16 @@ export function markUnlabelledIngredients(tokens) {
 }
 
 /** The title for the section at `end`, among the tokens since the section at `previous`. */
-function findTitle(tokens, previous, end) {
+function findTitle(tokens, previous, end, isFlat) {
   const candidates = [];
   for (let index = end - 1; index > previous; index--) {
     if (tokens[index].field === "name") return index;
     if (couldBeTitle(tokens[index])) candidates.push(index);
   }
   const sectionLevel = Math.min(tokens[end].level ?? BOLD_LEVEL, BOLD_LEVEL);
-  const heading = candidates.find((index) => tokens[index].level < sectionLevel);
+  const heading = candidates.find(
+    (index) => tokens[index].level < sectionLevel + (isFlat && previous < 0 ? 1 : 0),
+  );
   if (heading !== undefined) return heading;
 
   // Anything less than a heading must come after the last recipe's own lines.
@@ -88,6 +93,10 @@ function findTitle(tokens, previous, end) {
 }
 
 function findStarts(tokens) {
+  // In a flat book, titles rank no higher than "Ingredients", and the top heading names the book.
+  const lists = tokens.filter(({ field, isQualified }) => field === "ingredients" && !isQualified);
+  const isFlat =
+    lists.length > 1 && tokens.filter(({ level }) => level < lists[0].level).length <= 1;
   const starts = new Set();
   let previous = -1;
   tokens.forEach((token, index) => {
@@ -97,7 +106,7 @@ function findStarts(tokens) {
       previous >= 0 &&
       (token.isQualified ||
         (token.field === "procedureEn" && tokens[previous].field === "ingredients"));
-    const title = findTitle(tokens, previous, index);
+    const title = findTitle(tokens, previous, index, isFlat);
     const outranks = tokens[title]?.level < Math.min(token.level ?? 0, BOLD_LEVEL);
     if (title !== undefined && (!continues || outranks)) starts.add(title);
     previous = index;

@@ -1,5 +1,5 @@
 import { findUnit } from "../../../src/domain/amounts/units.js";
-import { oneLine } from "./draft.js";
+import { oneLine, startsWithAmount } from "./draft.js";
 import { fieldOfLabel } from "./labels.js";
 import { ingredientCells, isTotalRow } from "./table.js";
 import { readLabelled } from "./tokens.js";
@@ -61,8 +61,11 @@ function readLabelRow(cells, isInList) {
     const awaitsValue = last && !last.value && !isMarked && !isSurelyLabel(cell.split(":")[0]);
     const mayBeLabel = !awaitsValue && (index === 0 || last || cell.includes(":"));
     const labelled = mayBeLabel ? readLabelled(cell) : undefined;
-    if (labelled && !(isInList && labelled.field === "extra" && !cell.includes(":")))
-      found.push(labelled);
+    // In the list, "Ice | 2 cups" and "Cocktail | 1 cup" are ingredients.
+    const namesFood =
+      labelled?.field === "extra" ||
+      (labelled?.field === "name" && startsWithAmount(filled[1] ?? ""));
+    if (labelled && !(isInList && namesFood && !cell.includes(":"))) found.push(labelled);
     else if (last && isMarked)
       found.push({
         field: fieldOfLabel(cell) === "ignore" ? "ignore" : "extra",
@@ -89,12 +92,24 @@ function readStackedLabels(cells, below) {
   );
 }
 
+/** Parts the row of an ingredient list from any "Label: value" cells that stand to its right. */
+function splitAside(cells, isInList) {
+  const start = cells.findIndex((cell) => cell.includes(":") && readLabelled(cell));
+  const left = cells.slice(0, Math.max(start, 0));
+  const isListRow = left.some(Boolean) && (isInList || readListHeader(left));
+  return isListRow
+    ? [left, readLabelRow(cells.slice(start)).filter(({ value }) => value)]
+    : [cells, []];
+}
+
 /** Tokens for the rows of recipe cards, from a sheet or a table in a document. */
 export function tokensOfRows(rows) {
   const tokens = [];
   let columns;
   for (let index = 0; index < rows.length; index++) {
-    const { cells, row } = rows[index];
+    const { row } = rows[index];
+    const [cells, aside] = splitAside(rows[index].cells, columns);
+    aside.forEach((each) => tokens.push({ ...each, text: each.value, row }));
     const below = rows[index + 1]?.cells;
     const filled = cells.filter(Boolean);
     const base = {

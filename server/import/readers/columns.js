@@ -2,7 +2,7 @@ import { foldText } from "../../../src/utils/text.js";
 import { oneLine } from "./draft.js";
 import { fieldOfLabel } from "./labels.js";
 import { shorten } from "./recipe.js";
-import { isBlank } from "./values.js";
+import { isBlank, readAllergens } from "./values.js";
 
 // prettier-ignore
 const ANSWER_FIELDS = [
@@ -19,29 +19,47 @@ const MEANINGS = {
   description: ["ingredients", "procedureEn", "notes"],
   section: ["category", "group"],
 };
-const REPEATABLE = new Set(["notes", "extra", "allergens", "procedureEn", "ignore"]);
-const NUMBERED = /^(?:(ingredient|ingrediente)|step|paso|(allergen|alergeno))[ _#]*\d+$/;
+const REPEATABLE = new Set([
+  "notes",
+  "extra",
+  "allergens",
+  "allergenMark",
+  "procedureEn",
+  "line",
+  "ignore",
+]);
 const TITLE_ROWS = 40;
 
 const isNameLabel = (cell) => cell.includes(":") && fieldOfLabel(cell.split(":")[0]) === "name";
 
-/** "Ingredient 1", "Step 2": one of a run of columns that add up to a field. */
-function numberedField(label) {
-  const match = label.length < 20 && NUMBERED.exec(foldText(label));
-  if (!match) return undefined;
-  if (match[1]) return "line";
-  return match[2] ? "allergens" : "procedureEn";
+/**
+ * A column's `named` field. "Qty 2" and "Ingredient 2" are parts of the "line" in `slot` 2.
+ * "Milk" and "May contain" are an "allergenMark": their cells mean nothing without the header.
+ */
+function readHeader(label) {
+  const [, stem, slot] = /^(\D{1,20}?)[ _#]*(\d+)$/.exec(label) ?? [];
+  const part = stem && (/^(?:step|paso)$/i.test(stem) ? "procedureEn" : fieldOfLabel(stem));
+  if (["qty", "measure", "unit", "ingredients"].includes(part))
+    return { named: "line", part, slot };
+  if (REPEATABLE.has(part)) return { named: part };
+  const named = fieldOfLabel(label);
+  if (named || label.length > 60 || /\b(?:free|sin|libre)\b/i.test(label)) return { named };
+  const { allergens, unread } = readAllergens(label);
+  const isMark =
+    (allergens?.length > 0 && unread.length === 0) ||
+    /al+erg|may contain|puede contener/.test(foldText(label));
+  return { named: isMark ? "allergenMark" : undefined };
 }
 
 /** The index of the header row of a table of recipes, or -1. A card's ingredient list is not one. */
 export function findHeader(rows) {
   for (const [index, { cells }] of rows.slice(0, TITLE_ROWS).entries()) {
-    const fields = cells.map((cell) => numberedField(cell) ?? fieldOfLabel(cell));
+    const fields = cells.map((cell) => readHeader(cell).named);
     const count = (...wanted) => fields.filter((field) => wanted.includes(field)).length;
     const names = count("name", "item");
     const hasContent = count("qty", "measure")
       ? names + count("ingredients") > 1 || (count("name") && count("description"))
-      : names > 1 || count("ingredients", "procedureEn", "procedureEs", "preparation");
+      : names > 1 || count("ingredients", "line", "procedureEn", "procedureEs", "preparation");
     if (names && hasContent) return index;
     if (cells.some(isNameLabel)) break;
   }
@@ -85,15 +103,20 @@ export function mapColumns(header, rows, context) {
     const label = oneLine(header.cells[index] ?? "").replace(/:$/, "");
     const id = [context.file, context.sheet ?? "", index + 1].join(":");
     const answer = [...ANSWER_FIELDS, "ignore"].find((field) => field === context.answers[id]);
-    const named = numberedField(label) ?? fieldOfLabel(label);
-    return { index, id, label, named, field: answer, samples: samplesOf(rows, index) };
+    return {
+      index,
+      id,
+      label,
+      ...readHeader(label),
+      field: answer,
+      samples: samplesOf(rows, index),
+    };
   });
 
   for (const column of columns.filter(({ named, field }) => named && !field && !MEANINGS[named])) {
     const isRival = (other) =>
       other !== column && other.samples.length > 0 && (other.field ?? other.named) === column.named;
-    const isShared = REPEATABLE.has(column.named) || column.named === "line";
-    if (isShared || !columns.some(isRival)) column.field = column.named;
+    if (REPEATABLE.has(column.named) || !columns.some(isRival)) column.field = column.named;
   }
   settleVagueHeaders(columns);
 

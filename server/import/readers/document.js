@@ -13,10 +13,13 @@ const MANY_LINE_FIELDS = new Set([
   "storageEs",
 ]);
 
+const INSTRUCTION =
+  /^(?:add|bake|blend|boil|bring|combine|cook|heat|mix|place|pour|preheat|put|shake|simmer|stir|toss|whisk|(?:agreg|cocin|horne|licu|mezcl)(?:a|ar|e)|batir|calentar|hervir) \S+ /i;
+
 const isSentence = (token) =>
   !token.cells &&
   !isAmountLine(token) &&
-  /[.!]$/.test(token.text) &&
+  (/[.!]$/.test(token.text) || INSTRUCTION.test(token.text)) &&
   !/(?:taste|needed|gusto)\.$/i.test(token.text);
 
 /** Takes a labelled token. Returns the section that the following lines belong to. */
@@ -39,7 +42,7 @@ function readField(draft, token, section) {
   }
   if (value && !BODY_FIELDS.has(field)) return section;
   if (field === section.field && level > section.level) return section;
-  return { field, label, level, outer: section };
+  return { field, label, level, isImplied: token.isImplied, outer: section };
 }
 
 function readLine(draft, token, section) {
@@ -52,12 +55,18 @@ function readLine(draft, token, section) {
   }
   const isNumberedList = isNumberedStep(token) && (section.isNumbered ?? true);
   section.isNumbered ??= isNumberedStep(token);
+  const endsImpliedList =
+    section.isImplied &&
+    token.afterGap &&
+    !token.list &&
+    !isAmountLine(token) &&
+    !text.endsWith(":");
   const isProse = token.list !== "bullet" && isSentence({ ...token, text: token.stepText ?? text });
   if (
     !section.hasStepsAhead &&
     !isNumberedList &&
     draft.entries.length > 0 &&
-    (isProse || isNumberedStep(token))
+    (isProse || endsImpliedList || isNumberedStep(token))
   ) {
     return readLine(draft, token, { field: "procedureEn", level: section.level });
   }
@@ -97,7 +106,11 @@ function readDraft(tokens) {
   tokens.forEach((token, index) => {
     // "Allergens: soy" may run on to the next line, and half a list must not pass as checked.
     const runsOn =
-      isUnderAllergens && !token.field && !token.level && namesAllergens(token.text, section);
+      isUnderAllergens &&
+      !token.field &&
+      !token.level &&
+      !token.cells &&
+      namesAllergens(token.text, section);
     isUnderAllergens = runsOn || Boolean(token.field === "allergens" && token.value && token.label);
     if (runsOn) addValue(draft, "allergens", token.text);
     if (runsOn && !BODY_FIELDS.has(section.field)) return;

@@ -18,8 +18,11 @@ function readAnyText(text, context) {
   return looksLikeSheet(text) ? readDelimited(text, context) : readText(text, context);
 }
 
+// Text copied from a chat or a wiki comes wrapped in a code fence.
+const CODE_FENCE = /^```\w*$/gm;
+
 const fromText = (read) => (bytes, context) =>
-  read(cleanText(iconv.decode(bytes, chardet.detect(bytes))), context);
+  read(cleanText(iconv.decode(bytes, chardet.detect(bytes))).replace(CODE_FENCE, ""), context);
 
 const READERS = new Map([
   ...["csv", "tsv"].map((format) => [format, fromText(readDelimited)]),

@@ -4,6 +4,7 @@ import { findHeader, mapColumns } from "./columns.js";
 import { addValue, splitIngredientList, startDraft, startsWithAmount } from "./draft.js";
 import { checkRecipeCount } from "./guards.js";
 import { unitOfLabel } from "./labels.js";
+import { isBlank } from "./values.js";
 
 const INGREDIENT_FIELDS = [
   "ingredients",
@@ -55,15 +56,14 @@ function detectLayout(rows, columns) {
   const textsOf = (index) => rows.map(({ cells }) => cells[index] ?? "");
   const [names, items] = [textsOf(indexOf("name")), textsOf(indexOf("ingredients"))];
   const blanks = names.filter((name) => !name).length;
-  const repeats = names.length - blanks - new Set(names.filter(Boolean).map(foldText)).size;
+  const adjacent = names.filter((name, index) => name && name === names[index - 1]).length;
   if (indexOf("qty") === undefined) {
     const isList = (text) =>
       text.includes("\n") ||
       splitIngredientList(text).filter((line) => startsWithAmount(line.trim())).length > 1;
-    if (indexOf("line") !== undefined || blanks + repeats === 0 || items.some(isList))
+    if (indexOf("line") !== undefined || blanks + adjacent === 0 || items.some(isList))
       return "recipes";
   }
-  const adjacent = names.filter((name, index) => name && name === names[index - 1]).length;
   return blanks > adjacent ? "first" : "every";
 }
 
@@ -79,13 +79,23 @@ function settleNotes(rows, columns, nameIndex) {
   }
 }
 
+function markedAllergen(label, text) {
+  if (isBlank(text) || /^(?:no?|none|0|false)$/i.test(text)) return "";
+  return /^(?:x|y|yes|s[ií]|1|true|[✓✔])$/i.test(text) ? label : `${label} ${text}`;
+}
+
 function addRow({ draft, lastCells }, { cells, row }, columns, layout) {
-  for (const { index, field, label } of columns) {
+  const slots = {};
+  for (const { index, field, label, slot, part } of columns) {
     const text = cells[index];
     if (!text || INGREDIENT_FIELDS.includes(field)) continue;
-    if (field === "line") draft.entries.push({ line: text, row });
+    if (field === "line") slots[slot] = { ...slots[slot], [part]: text };
+    else if (field === "allergenMark") addValue(draft, "allergens", markedAllergen(label, text));
     else if (text !== lastCells[index]) addValue(draft, field, text, label);
     lastCells[index] = text;
+  }
+  for (const { qty, measure, unit, ingredients } of Object.values(slots)) {
+    draft.entries.push({ line: [qty, measure, unit, ingredients].join(" "), row });
   }
   const ingredient = ingredientCells(cells, columns);
   if (layout === "recipes" || (!ingredient.qty && /\n\d/.test(ingredient.item))) {

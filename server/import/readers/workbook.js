@@ -1,4 +1,5 @@
 import ExcelJS from "exceljs";
+import JSZip from "jszip";
 import { findUnit } from "../../../src/domain/amounts/units.js";
 import { readBlocks } from "./blocks.js";
 import { addValue, cleanText } from "./draft.js";
@@ -13,6 +14,8 @@ const UNREAD_PARTS = [
   "drawing",
   "picture",
 ];
+const WORKBOOK_PART = "xl/workbook.xml";
+const EXCEL_ROWS = 2 ** 20;
 const DEFAULT_SHEET_NAME = /^(?:sheet|hoja) ?\d*$/i;
 
 function numberText(value, format = "") {
@@ -37,6 +40,7 @@ function cellText(value, format) {
 }
 
 function rowsOf(sheet) {
+  if (sheet.rowCount > EXCEL_ROWS) checkRowCount(sheet.rowCount);
   const rows = [];
   sheet.eachRow((sheetRow, row) => {
     const cells = [];
@@ -49,9 +53,21 @@ function rowsOf(sheet) {
   return rows;
 }
 
+/** ExcelJS expands named ranges too, and one that spans whole columns exhausts memory. */
+async function withoutNamedRanges(bytes) {
+  const zip = await JSZip.loadAsync(bytes);
+  const xml = await zip.file(WORKBOOK_PART).async("string");
+  const [start, end] = [xml.indexOf("<definedName "), xml.lastIndexOf("</definedNames")];
+  if (start < 0 || end < start) return bytes;
+  zip.file(WORKBOOK_PART, xml.slice(0, start) + xml.slice(end));
+  return zip.generateAsync({ type: "nodebuffer", compression: "DEFLATE" });
+}
+
 export async function readWorkbook(bytes, context) {
   await checkUnpackedSize(bytes);
-  const workbook = await new ExcelJS.Workbook().xlsx.load(bytes, { ignoreNodes: UNREAD_PARTS });
+  const workbook = await new ExcelJS.Workbook().xlsx.load(await withoutNamedRanges(bytes), {
+    ignoreNodes: UNREAD_PARTS,
+  });
   const skipped = [];
   let rowCount = 0;
   const drafts = workbook.worksheets.flatMap((sheet) => {

@@ -33,7 +33,10 @@ const COUNT_AND_SIZE = new RegExp(
 const LEADING_BRACKETS = /^ ?[([]([^()[\]]*)[)\]]/;
 const LEADING_ADJECTIVE =
   /^(?:(?:very|extra)[ -])?(?:small|medium|large|big|lg|med|sm|thin|thick|heaping|heaped|level|scant|generous|rounded|packed|good|whole|fat|plump|tiny|long|fresh|full)(?:[ -]sized?)? /i;
-const SECOND_MEASURE = new RegExp(`^ ?/ ?(${QUANTITY_PATTERN} ?\\p{L}+\\.?)`, "u");
+const SECOND_MEASURE = new RegExp(
+  `^ ?(?:/ ?|(?=or ))((?:or |~)?${QUANTITY_PATTERN} ?(?:${PACK_MEASURE}|(?:tsp|tbsp|millilit\\w+)\\b))`,
+  "i",
+);
 // "5/6 mint leaves" means five or six.
 const SLASHED_RANGE = /^(?:4\/5|5\/6|6\/7|6\/8|8\/10|10\/12) /;
 // Products whose names open with a number.

@@ -15,7 +15,7 @@ const KITCHEN_DENOMINATORS = [1, 2, 3, 4, 6, 8, 16, 32];
 const LONGEST_QUANTITY = 700;
 
 function readNumber(text) {
-  const fraction = /^(?:([1-9]\d*)(?: |- ?))?(\d+) ?\/ ?(\d+)$/.exec(text);
+  const fraction = /^(?:([1-9]\d*)(?: | ?- ?))?(\d+) ?\/ ?(\d+)$/.exec(text);
   if (fraction) {
     const [whole, top, bottom] = fraction.slice(1).map((digits) => Number(digits ?? 0));
     // "11/2" is nearly always "1 1/2" with its space lost, so only proper fractions are read.
