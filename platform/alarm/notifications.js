@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 import { notificationPrefix, planNotifications } from "./planNotifications.js";
 
 // A channel's sound cannot be changed once it exists, so a new sound needs a new id.

@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import sound from "../../assets/sounds/timer_alarm.wav";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 import { readVolume } from "./volume.js";
 
 // Always whole, because each call replaces the mode. Mixing asks for no audio focus, so another

@@ -3,7 +3,7 @@ import { getRandomValues, randomUUID } from "expo-crypto";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 import { onSleep, onWake } from "./appState.js";
 
 const AWAKE_TAG = "ninthpan";

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 import { onSleep, onWake } from "./appState.js";
 
 const NETWORK_EVENTS = ["online", "offline"];

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { LANGUAGES } from "../../src/domain/labels/languages.js";
 import { PRINTER_TIMEOUT_MS } from "../../src/domain/labels/stock.js";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 import { openConnection, PrinterError } from "./connection.js";
 
 // A printer serves one connection at a time, and may refuse ours while another tablet's ends.

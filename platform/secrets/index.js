@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 import { installMarker } from "./installMarker.js";
 
 export function createSecrets() {

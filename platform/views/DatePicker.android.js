@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 import { calendarDate } from "../../src/domain/dates.js";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 import { pickerDates } from "./pickerDates.js";
 
 /** Android's dialog, opened once: opening it again would undo what the cook has picked so far. */

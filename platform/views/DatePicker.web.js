@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { reportFailure } from "../reportFailure.js";
+import { reportFailure } from "../../src/utils/reportFailure.js";
 
 const CLOSE_POLL_MS = 100;
 // Keeps a half-typed year from counting as a date.
