@@ -63,6 +63,7 @@ const ICONS = [
   { path: "assets/icons/monochrome.png", size: 1024, art: scaled(SILHOUETTE, 0.74) },
   { path: "assets/icons/notification.png", size: 96, art: scaled(SILHOUETTE, 1.36) },
   { path: "assets/icons/splash.png", size: 1024, art: scaled(PAN, 1) },
+  { path: "assets/icons/mark.png", size: 288, art: scaled(PAN, 1.36) },
   { path: "assets/icons/favicon.png", size: 96, art: ground(220) + scaled(PAN, 1.26) },
   { path: "public/icon-192.png", size: 192, art: ground(0) + scaled(PAN, 1), opaque: true },
   { path: "public/icon-512.png", size: 512, art: ground(0) + scaled(PAN, 1), opaque: true },
