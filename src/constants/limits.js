@@ -41,7 +41,7 @@ export const LIMITS = {
   importFiles: 1000,
   importFileBytes: 25 * MB,
   importUnpackedBytes: 150 * MB,
-  importArchiveBytes: 2048 * MB,
+  importArchiveBytes: 4000 * MB,
   importRows: 200_000,
   importRecipes: 10_000,
 };

@@ -2,7 +2,12 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** A lower-case, accent-free key for searching, sorting and matching names. */
 export function foldText(text) {
-  return text.normalize("NFD").replace(COMBINING_MARKS, "").toLowerCase().replace(/\s+/g, " ").trim();
+  return text
+    .normalize("NFD")
+    .replace(COMBINING_MARKS, "")
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .trim();
 }
 
 /** Orders folded keys. `localeCompare` is far too slow on Hermes for a whole book. */
@@ -18,10 +23,21 @@ export function orderByText(items, textOf) {
 }
 
 export function initialsOf(name) {
-  const words = name.trim().split(/\s+/).filter((word) => /^[\p{L}\p{N}]/u.test(word));
-  return words.slice(0, 2).map((word) => [...word][0].toUpperCase()).join("");
+  const words = name
+    .trim()
+    .split(/\s+/)
+    .filter((word) => /^[\p{L}\p{N}]/u.test(word));
+  return words
+    .slice(0, 2)
+    .map((word) => [...word][0].toUpperCase())
+    .join("");
 }
 
 export function firstNameOf(name) {
   return name.trim().split(/\s+/)[0];
+}
+
+/** "Prep · 3 days", from whichever parts there are. */
+export function dotted(...parts) {
+  return parts.filter(Boolean).join(" · ");
 }
