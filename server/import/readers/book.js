@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../../../src/constants/limits.js";
 import { ALLERGENS, RECIPE_TYPES } from "../../../src/constants/recipes.js";
-import { Refusal } from "./problems.js";
+import { Unreadable } from "./problems.js";
 import { shorten } from "./recipe.js";
 
 const text = (limit) =>
@@ -59,8 +59,8 @@ export function checkExportedRecipe({ exported, row }, context) {
   const { data, error } = exportedRecipe.safeParse(exported, { reportInput: true });
   if (data) return { ...data, source: { file: context.file, row } };
   const [{ code, input, maximum }] = error.issues;
-  if (code !== "too_big" || typeof input !== "string") throw new Refusal("brokenRow");
-  throw new Refusal("textTooLong", {
+  if (code !== "too_big" || typeof input !== "string") throw new Unreadable("brokenRow");
+  throw new Unreadable("textTooLong", {
     recipe: shorten(exported.name),
     text: shorten(input),
     limit: maximum,

@@ -4,7 +4,7 @@ import { readBlocks } from "./blocks.js";
 import { findHeader } from "./columns.js";
 import { checkColumnCount, checkRowCount } from "./guards.js";
 import { fieldOfLabel } from "./labels.js";
-import { Refusal } from "./problems.js";
+import { Unreadable } from "./problems.js";
 
 const SAMPLE_LENGTH = 20_000;
 
@@ -61,7 +61,7 @@ export function readDelimited(text, context) {
     quoted.errors.length > 0 && delimiter === "\t" ? parse({ fastMode: true }) : quoted;
   checkRowCount(data.length);
   // After a stray quote, rows run into one another and amounts land on the wrong recipe.
-  if (errors.length > 0) throw new Refusal("brokenRow", {}, errors[0].row + 1);
+  if (errors.length > 0) throw new Unreadable("brokenRow", {}, errors[0].row + 1);
 
   const rows = data.map((cells, index) => {
     const width = cells.findLastIndex((cell) => cell.trim()) + 1;

@@ -2,7 +2,7 @@ import { on } from "node:events";
 import { promisify } from "node:util";
 import yauzl from "yauzl";
 import { LIMITS } from "../../../src/constants/limits.js";
-import { Refusal } from "./problems.js";
+import { Unreadable } from "./problems.js";
 
 const MB = 1024 * 1024;
 const MAX_COLUMNS = 256;
@@ -12,21 +12,21 @@ const SMALLEST_ENTRY_BYTES = 8192;
 
 export function checkFileSize(bytes) {
   if (bytes.length > LIMITS.importFileBytes) {
-    throw new Refusal("fileTooLarge", { limit: LIMITS.importFileBytes / MB });
+    throw new Unreadable("fileTooLarge", { limit: LIMITS.importFileBytes / MB });
   }
 }
 
 export function checkRowCount(count) {
-  if (count > LIMITS.importRows) throw new Refusal("tooManyRows", { limit: LIMITS.importRows });
+  if (count > LIMITS.importRows) throw new Unreadable("tooManyRows", { limit: LIMITS.importRows });
 }
 
 export function checkColumnCount(count) {
-  if (count > MAX_COLUMNS) throw new Refusal("tooManyColumns", { limit: MAX_COLUMNS });
+  if (count > MAX_COLUMNS) throw new Unreadable("tooManyColumns", { limit: MAX_COLUMNS });
 }
 
 export function checkRecipeCount(count) {
   if (count > LIMITS.importRecipes)
-    throw new Refusal("tooManyRecipes", { limit: LIMITS.importRecipes });
+    throw new Unreadable("tooManyRecipes", { limit: LIMITS.importRecipes });
 }
 
 /** Runs on the text, because parsing megabytes of "[" would itself take a gigabyte. */
@@ -39,7 +39,7 @@ export function checkJsonDepth(text) {
     else if (character === '"') inString = !inString;
     else if (!inString && (character === "]" || character === "}")) depth--;
     else if (!inString && (character === "[" || character === "{") && ++depth > MAX_JSON_DEPTH) {
-      throw new Refusal("nestedTooDeep", { limit: MAX_JSON_DEPTH });
+      throw new Unreadable("nestedTooDeep", { limit: MAX_JSON_DEPTH });
     }
   }
 }
@@ -55,7 +55,7 @@ export async function checkUnpackedSize(bytes) {
   const count = (size) => {
     total += size;
     if (total > LIMITS.importUnpackedBytes) {
-      throw new Refusal("unpackedTooLarge", { limit: LIMITS.importUnpackedBytes / MB });
+      throw new Unreadable("unpackedTooLarge", { limit: LIMITS.importUnpackedBytes / MB });
     }
   };
   count(zip.entryCount * SMALLEST_ENTRY_BYTES);

@@ -6,7 +6,7 @@ import { looksLikeSheet, readDelimited } from "./delimited.js";
 import { cleanText } from "./draft.js";
 import { checkFileSize, checkRecipeCount } from "./guards.js";
 import { readJson } from "./json.js";
-import { Refusal, describeProblem } from "./problems.js";
+import { Unreadable, describeProblem } from "./problems.js";
 import { finishRecipe } from "./recipe.js";
 import { readText } from "./text.js";
 import { readWordDocument } from "./word.js";
@@ -35,7 +35,7 @@ const READERS = new Map([
 
 function recipesOf(drafts, context) {
   if (!drafts.some((draft) => "exported" in draft || draft.values.name))
-    throw new Refusal("noRecipes");
+    throw new Unreadable("noRecipes");
   checkRecipeCount(drafts.length);
   return drafts.flatMap((draft) => {
     try {
@@ -43,7 +43,7 @@ function recipesOf(drafts, context) {
         "exported" in draft ? checkExportedRecipe(draft, context) : finishRecipe(draft, context),
       ];
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof Unreadable)) throw error;
       context.report(error.code, error.params, draft.row);
       return [];
     }
@@ -65,7 +65,7 @@ export async function readRecipeFile({ name, bytes }, { answers = {} } = {}) {
     report: (code, params, row) => problems.push(describeProblem(name, code, params, row)),
   };
   try {
-    if (!READERS.has(format)) throw new Refusal("unsupportedFile");
+    if (!READERS.has(format)) throw new Unreadable("unsupportedFile");
     checkFileSize(bytes);
     // A worker thread receives a Buffer as a plain Uint8Array.
     const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -73,7 +73,7 @@ export async function readRecipeFile({ name, bytes }, { answers = {} } = {}) {
     return { recipes: recipesOf(drafts, context), problems, questions };
   } catch (error) {
     // The ZIP, XML and encoding libraries each throw errors of their own for a damaged file.
-    if (error instanceof Refusal) context.report(error.code, error.params, error.row);
+    if (error instanceof Unreadable) context.report(error.code, error.params, error.row);
     else context.report("damagedFile", { format: format.toUpperCase() || "TXT" });
     return { recipes: [], problems, questions };
   }

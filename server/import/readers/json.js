@@ -3,7 +3,7 @@ import { addValue, cleanText, splitIngredientList, startDraft } from "./draft.js
 import { checkJsonDepth, checkRecipeCount, checkRowCount } from "./guards.js";
 import { fieldOfLabel } from "./labels.js";
 import { textOfHtml } from "./markup.js";
-import { Refusal } from "./problems.js";
+import { Unreadable } from "./problems.js";
 import { readText } from "./text.js";
 
 const DOCUMENT_KEYS = ["markdown", "md", "content", "body", "text"];
@@ -125,7 +125,8 @@ function draftsOf(value, row, context) {
     return value.flatMap((each, index) => draftsOf(each, row ?? index + 1, context));
   if (!isRecord(value)) return [];
   if (value.format === "ninthpan-book") {
-    if (value.version !== 1 || !Array.isArray(value.recipes)) throw new Refusal("unsupportedFile");
+    if (value.version !== 1 || !Array.isArray(value.recipes))
+      throw new Unreadable("unsupportedFile");
     return value.recipes.map((exported, index) => ({ exported, row: index + 1 }));
   }
   if (isRecipe(value)) return [addRecord(startDraft(row), value)];
@@ -159,7 +160,7 @@ export function readJson(text, context) {
   const lines = text.split("\n", LIMITS.importRows + 1);
   checkRowCount(lines.length);
   if (!isRecord(parseJson(lines.find((line) => line.trim()) ?? ""))) {
-    throw new Refusal("damagedFile", { format: "JSON" });
+    throw new Unreadable("damagedFile", { format: "JSON" });
   }
   let count = 0;
   return lines.flatMap((line, index) => {

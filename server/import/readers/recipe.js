@@ -3,7 +3,7 @@ import { splitSteps } from "../../../src/domain/steps.js";
 import { foldText } from "../../../src/utils/text.js";
 import { oneLine } from "./draft.js";
 import { readIngredients } from "./ingredients.js";
-import { Refusal } from "./problems.js";
+import { Unreadable } from "./problems.js";
 import { isSpanish, readAllergens, readShelfLife, readType } from "./values.js";
 
 const QUOTED_LENGTH = 80;
@@ -19,12 +19,12 @@ export function shorten(text, limit = QUOTED_LENGTH) {
 /** Steps and ingredients are never cut short: half a recipe is worse than none. */
 function checkLengths({ name, ingredients, procedureEn, procedureEs }) {
   if (ingredients.length > LIMITS.ingredients) {
-    throw new Refusal("tooManyIngredients", { recipe: name, limit: LIMITS.ingredients });
+    throw new Unreadable("tooManyIngredients", { recipe: name, limit: LIMITS.ingredients });
   }
   const check = (limit, ...texts) => {
     const text = texts.find((each) => each?.length > limit);
     if (text)
-      throw new Refusal("textTooLong", { recipe: name, text: oneLine(shorten(text)), limit });
+      throw new Unreadable("textTooLong", { recipe: name, text: oneLine(shorten(text)), limit });
   };
   check(LIMITS.procedure, procedureEn, procedureEs);
   for (const { unit, item, itemEs, note, group } of ingredients) {
@@ -65,12 +65,12 @@ function procedureFields({ procedureEn = [], procedureEs = [] }, notes) {
   return { procedureEn: procedure, procedureEs: isOnlySpanish ? procedure : spanish };
 }
 
-/** Interprets a draft. Throws a Refusal when it cannot become a recipe within the limits. */
+/** Interprets a draft. Throws Unreadable when it cannot become a recipe within the limits. */
 export function finishRecipe({ values, entries, row }, context) {
   const all = (field) => [
     ...new Map(values[field]?.map((text) => [foldText(text), text])).values(),
   ];
-  if (!values.name) throw new Refusal("noName");
+  if (!values.name) throw new Unreadable("noName");
   const name = shorten(oneLine(values.name[0]), LIMITS.name);
   const note = (code, params = {}, at = row) => {
     const quoted = params.text && { text: oneLine(shorten(params.text, LIMITS.name)) };

@@ -1,6 +1,6 @@
-import { QUANTITY_PATTERN, parseQuantity } from "../../../src/domain/amounts/quantity.js";
 import { LIMITS } from "../../../src/constants/limits.js";
 import { ALLERGENS } from "../../../src/constants/recipes.js";
+import { QUANTITY_PATTERN, parseQuantity } from "../../../src/domain/amounts/quantity.js";
 import { foldText } from "../../../src/utils/text.js";
 
 export const isBlank = (text) => /^(?:|#?n\/?a|null|[-–—]+)$/i.test(text);

@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+import { indexById, pick } from "../../src/utils/collections.js";
+import { foldText } from "../../src/utils/text.js";
+import { addLocation } from "../accounts/locations.js";
+import { invalid, Refusal } from "../errors.js";
+import { editedContent } from "../recipes/edit.js";
+import { saveRecipes } from "../recipes/save.js";
+import { fieldsForUpdate, givenFields } from "./merge.js";
+import { matchAgainstBook } from "./preview.js";
+
+/** Points an exported recipe's links at this book's ids. */
+function relinked({ linkedIds = [], ingredients }, idsInBook) {
+  const kept = linkedIds.flatMap((id) => idsInBook.get(id) ?? []);
+  return {
+    linkedIds: kept,
+    ingredients: ingredients.map(({ recipeId, ...ingredient }) =>
+      idsInBook.has(recipeId) ? { ...ingredient, recipeId: idsInBook.get(recipeId) } : ingredient,
+    ),
+    // A sub recipe that stays behind takes its allergens with it.
+    ...(kept.length < linkedIds.length && { allergensStale: true }),
+  };
+}
+
+function fieldsOf(recipe, choice, files, idsInBook) {
+  const read = {
+    ...recipe,
+    labelName: recipe.hasOwnLabelName ? recipe.labelName : null,
+    ...files,
+    ...relinked(recipe, idsInBook),
+  };
+  const chosen = pick(choice, ["type", "category", "station", "shelfLifeDays"]);
+  return {
+    ...givenFields(read),
+    ...givenFields(chosen),
+    ...(recipe.allergens && { allergens: recipe.allergens }),
+  };
+}
+
+async function scopeOf(change, { locationName }, choice, locationIds) {
+  if (choice.locationId !== undefined) return { locationId: choice.locationId };
+  if (!locationName) return {};
+  const key = foldText(locationName);
+  if (!locationIds.has(key)) locationIds.set(key, (await addLocation(change, locationName)).id);
+  return { locationId: locationIds.get(key) };
+}
+
+export function summaryOf({ id, status, fileNames, createdAt, items }) {
+  const created = items.filter(({ version }) => version === 1).length;
+  return { id, status, fileNames, createdAt, created, updated: items.length - created };
+}
+
+export function assertChoicesFit(choices, incoming) {
+  const indexes = new Set(choices.map(({ index }) => index).filter((index) => incoming[index]));
+  if (indexes.size < choices.length)
+    throw invalid("choices", "Must each name one previewed recipe");
+}
+
+/** Saves the chosen recipes, all or none. `filesByIndex` holds the media already stored for them. */
+export async function commitImport(change, id, { incoming, choices, filesByIndex, changeNote }) {
+  const { db, orgId } = change;
+  const record = await db.imports.get(id);
+  if (record.status !== "previewed") return summaryOf(record);
+
+  const { book, locationIds, matches } = await matchAgainstBook(db, orgId, incoming);
+  const isOutdated = ({ action, index, version }) =>
+    action === "update" && (!matches[index] || matches[index].version !== version);
+  if (choices.some(isOutdated)) {
+    throw new Refusal(409, "import_outdated", "The book has changed since this preview");
+  }
+  // A name that has arrived since the preview, as from the same import twice, is not made again.
+  const wanted = choices.filter(({ action, index }) => action === "update" || !matches[index]);
+  const ids = matches.map((match) => match?.id);
+  for (const { index } of wanted) ids[index] ??= randomUUID();
+  const pairs = incoming.map((recipe, index) => [recipe.id, ids[index]]);
+  const idsInBook = new Map(pairs.filter((pair) => pair.every(Boolean)));
+
+  const stored = indexById(book);
+  const drafts = [];
+  for (const choice of wanted) {
+    const [recipe, match] = [incoming[choice.index], matches[choice.index]];
+    const fields = {
+      ...fieldsOf(recipe, choice, filesByIndex.get(choice.index), idsInBook),
+      ...(await scopeOf(change, recipe, choice, locationIds)),
+    };
+    const edit = match ? fieldsForUpdate(match, fields, stored) : fields;
+    drafts.push({ ...editedContent(match, edit), id: ids[choice.index] });
+  }
+
+  const saved = await saveRecipes(change, drafts, { note: changeNote });
+  const items = saved.map((recipe) => ({ recipeId: recipe.id, version: recipe.version }));
+  await db.imports.update({ id }, { status: "done", items });
+  return summaryOf({ ...record, status: "done", items });
+}

@@ -1,0 +1,18 @@
+const UUID = "[\\da-f]{8}(?:-[\\da-f]{4}){3}-[\\da-f]{12}";
+const CURSOR = new RegExp(`^(\\d{1,15})_([\\da-f]{12})_(${UUID})(?:_(\\d{1,15})_(${UUID}))?$`);
+
+/** `after` is the revision and id of a page's last row, while more pages follow. */
+export function cursorAt(organization, locationId, after = []) {
+  return [organization.revision, organization.revisionTag, locationId, ...after].join("_");
+}
+
+/**
+ * Reads a cursor, or gives null for one that this database did not hand out for the location.
+ * After a restore the counter climbs through old numbers again, but with other tags.
+ */
+export async function vouchForCursor(db, orgId, locationId, text) {
+  const [, revision, tag, cursorLocationId, afterRevision, afterId] = CURSOR.exec(text) ?? [];
+  if (cursorLocationId !== locationId) return null;
+  if (!(await db.revisions.first({ orgId, revision: Number(revision), tag }))) return null;
+  return { revision: Number(revision), after: afterId && [Number(afterRevision), afterId] };
+}
