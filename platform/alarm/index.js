@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
-import { onSleep, onWake } from "../device/appState.js";
 import { reportFailure } from "../../src/utils/reportFailure.js";
+import { onSleep, onWake } from "../device/appState.js";
 import {
   areNotificationsDenied,
   askToNotify,

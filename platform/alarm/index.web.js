@@ -1,7 +1,7 @@
 import { Asset } from "expo-asset";
 import sound from "../../assets/sounds/timer_alarm.wav";
-import { onWake } from "../device/appState.js";
 import { reportFailure } from "../../src/utils/reportFailure.js";
+import { onWake } from "../device/appState.js";
 import { createWarning } from "./warning.js";
 import { createWatchdog } from "./watchdog.js";
 

@@ -39,6 +39,7 @@ export function createDevice() {
     newId: () => randomUUID(),
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     keepAwake: createKeepAwake(),
+    announcesSleep: true,
     onWake,
     onSleep,
     onNetworkChange: createNetworkEvents(),

@@ -48,6 +48,8 @@ export function createDevice() {
     newId,
     randomBytes,
     keepAwake: createKeepAwake(),
+    // A laptop can sleep with its page still visible.
+    announcesSleep: false,
     onWake,
     onSleep,
     onNetworkChange,

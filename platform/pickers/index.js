@@ -12,9 +12,13 @@ function pickedFile({ uri, name, type }) {
   return { name, size: new File(uri).size, part: { uri, name, type } };
 }
 
-async function describeAsset(asset) {
+async function describeAsset(asset, { keepsTransparency }) {
   const kind = asset.type === "video" ? "video" : "photo";
   const stem = asset.fileName?.replace(/\.[^.]*$/, "") || kind;
+  // As a JPEG, a logo's clear background would turn black.
+  if (keepsTransparency && asset.mimeType === "image/png") {
+    return { kind, ...pickedFile({ uri: asset.uri, name: `${stem}.png`, type: asset.mimeType }) };
+  }
   if (kind === "photo") {
     const uri = await boundedJpeg(asset.uri);
     return { kind, ...pickedFile({ uri, name: `${stem}.jpg`, type: "image/jpeg" }) };
@@ -53,7 +57,7 @@ export function createPickers() {
       });
       const picked = [];
       // One by one: a decoded photo can take 200 MB.
-      for (const asset of assets ?? []) picked.push(await describeAsset(asset));
+      for (const asset of assets ?? []) picked.push(await describeAsset(asset, request));
       return picked;
     },
     async pickDocuments({ types, multiple = false }) {

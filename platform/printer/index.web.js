@@ -1,7 +1,7 @@
 import { bitmapPath } from "../../src/domain/labels/bitmap.js";
 import { labelSize } from "../../src/domain/labels/stock.js";
-import { openPrintDialog } from "../browser/printDialog.js";
 import { reportFailure } from "../../src/utils/reportFailure.js";
+import { openPrintDialog } from "../browser/printDialog.js";
 
 function labelPages({ bitmap, copies, settings }) {
   const { widthMm, heightMm } = labelSize(settings.size);

@@ -1,0 +1,1 @@
+export const textPart = ({ name, text }) => new File([text], name, { type: "text/plain" });

@@ -1,0 +1,152 @@
+import isEqual from "fast-deep-equal";
+import { SECOND } from "../../constants/time.js";
+import { worksAt } from "../../domain/access.js";
+import { reportFailure } from "../../utils/reportFailure.js";
+import { ApiError } from "../services.js";
+import { createPins } from "./pins.js";
+import { canUsePin, currentPersonOf, timeUntilLock } from "./selectors.js";
+
+const ACTIVITY_STEP = 5 * SECOND;
+const tokenKey = (userId) => `token.${userId}`;
+
+/** The people signed in on this device, each with a server session of their own. */
+export function createCrew({ records, api, settings }, { secrets, device }) {
+  // `provenAt` is when the current person last proved who they are, or used a manager's screen.
+  const store = records.keptStore("crew", {
+    people: [],
+    currentId: null,
+    provenAt: 0,
+    wasEjected: false,
+  });
+  const pins = createPins({ secrets, device });
+  const tokens = new Map();
+
+  const people = () => store.getState().people;
+  const personOf = (id) => people().find((person) => person.id === id);
+  const become = (currentId) => ({ currentId, provenAt: Date.now(), wasEjected: false });
+  const endSession = (token) => api.signOut(token).catch(reportFailure("end the session"));
+
+  function amend(id, values) {
+    const amended = people().map((person) =>
+      person.id === id ? { ...person, ...values } : person,
+    );
+    return isEqual(amended, people()) ? undefined : store.setState({ people: amended });
+  }
+
+  async function forget(id, { ejected = false } = {}) {
+    const wasCurrent = store.getState().currentId === id;
+    tokens.delete(id);
+    await store.setState({
+      people: people().filter((person) => person.id !== id),
+      ...(wasCurrent && { currentId: null, wasEjected: ejected }),
+    });
+    await Promise.all([secrets.remove(tokenKey(id)), pins.remove(id)]);
+  }
+
+  async function admit({ token }, chosenLanguage) {
+    const { user, locations, deviceName } = await api.account(token);
+    if (people().some(({ orgId }) => orgId !== user.orgId)) {
+      endSession(token);
+      throw new ApiError({ code: "other_organization" }, 409);
+    }
+    const replacedToken = tokens.get(user.id);
+    await secrets.set(tokenKey(user.id), token);
+    tokens.set(user.id, token);
+    if (replacedToken) endSession(replacedToken);
+
+    // The first person picks the device's location. Those who join them stay there.
+    settings.set({ deviceName, ...(people().length === 0 && { locationId: null }) });
+    const known = personOf(user.id);
+    const language = chosenLanguage ?? known?.language ?? user.language;
+    const person = { hasPin: false, ...known, ...user, locations, language, wrongPins: 0 };
+    if (!settings.get().locationId && locations.length === 1)
+      settings.set({ locationId: locations[0].id });
+    const others = people().filter(({ id }) => id !== user.id);
+    await store.setState({ people: [...others, person], ...become(user.id) });
+    if (language !== user.language)
+      api.saveLanguage(language).catch(reportFailure("save the language"));
+    return { isNew: !known };
+  }
+
+  async function refreshPerson(id, token) {
+    try {
+      const { user, locations } = await api.account(token);
+      await amend(id, { ...user, locations, language: personOf(id)?.language ?? user.language });
+    } catch (error) {
+      if (error.code !== "signed_out") throw error;
+    }
+  }
+
+  return {
+    store,
+    currentToken: () => tokens.get(store.getState().currentId) ?? null,
+
+    /** Of someone who works at the location: the current person, if they do. */
+    tokenFor(locationId) {
+      const everyone = [currentPersonOf(store.getState()), ...people()];
+      return (
+        tokens.get(everyone.find((person) => person && worksAt(person, locationId))?.id) ?? null
+      );
+    },
+
+    async load() {
+      await store.persist.rehydrate();
+      for (const { id } of people()) {
+        const token = await secrets.get(tokenKey(id));
+        if (token) tokens.set(id, token);
+        else await forget(id);
+      }
+    },
+
+    /** With a `code`, the password is a new one. */
+    async signIn(credentials, chosenLanguage) {
+      const enter = credentials.code ? api.redeemCode : api.signIn;
+      return admit(
+        await enter({ ...credentials, deviceId: settings.get().deviceId }),
+        chosenLanguage,
+      );
+    },
+
+    async signOut() {
+      const { currentId } = store.getState();
+      const token = tokens.get(currentId);
+      await forget(currentId);
+      await endSession(token);
+    },
+
+    async onSessionEnded(token) {
+      const [id] = [...tokens].find(([, held]) => held === token) ?? [];
+      if (id) await forget(id, { ejected: true });
+    },
+
+    /** Learns of changed roles and locations, and drops anyone whose session has ended. */
+    refresh: () => Promise.all([...tokens].map(([id, token]) => refreshPerson(id, token))),
+
+    async switchWithPin(id, pin) {
+      if (!canUsePin(personOf(id))) return false;
+      // Counted before it is checked, so that killing the app gains no tries.
+      await amend(id, { wrongPins: personOf(id).wrongPins + 1 });
+      if (!(await pins.matches(id, pin))) return false;
+      amend(id, { wrongPins: 0 });
+      store.setState(become(id));
+      return true;
+    },
+
+    async setPin(pin) {
+      const { currentId } = store.getState();
+      await (pin ? pins.save(currentId, pin) : pins.remove(currentId));
+      await amend(currentId, { hasPin: Boolean(pin), wrongPins: 0 });
+    },
+
+    setLanguage(language) {
+      amend(store.getState().currentId, { language });
+      api.saveLanguage(language).catch(reportFailure("save the language"));
+    },
+
+    noteActivity() {
+      const [state, now] = [store.getState(), Date.now()];
+      const isUnlocked = timeUntilLock(state, settings.get(), now) > 0;
+      if (isUnlocked && now - state.provenAt > ACTIVITY_STEP) store.setState({ provenAt: now });
+    },
+  };
+}
