@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
+import { canUsePin, PIN_TRIES, timeUntilLock } from "../../data/crew/selectors.js";
+import { useCrew } from "../../hooks/useCrew.js";
+import Button from "../controls/Button.js";
+import Sheet from "../overlays/Sheet.js";
+import Note from "../status/Note.js";
+import PinPad from "./PinPad.js";
+import SignInForm from "./SignInForm.js";
+
+/** Makes a person the current one by PIN or password. Without `personId`, somebody new signs in. */
+export default function ProveDialog({ personId, onClose }) {
+  const { t } = useTranslation();
+  const { crew } = useKitchen();
+  const person = useCrew(({ people }) => people.find(({ id }) => id === personId));
+  const [triesLeft, setTriesLeft] = useState(PIN_TRIES - (person?.wrongPins ?? 0));
+  const [prefersPassword, setPrefersPassword] = useState(!person || !canUsePin(person));
+
+  async function tryPin(pin) {
+    if (await crew.switchWithPin(personId, pin)) onClose(true);
+    else setTriesLeft((left) => left - 1);
+  }
+
+  return (
+    <Sheet title={person?.displayName ?? t("signIn.title")} onClose={onClose}>
+      {triesLeft <= 0 && <Note text={t("crew.pinBlocked")} />}
+      {prefersPassword || triesLeft <= 0 || !person ? (
+        <SignInForm knownEmail={person?.email} onDone={() => onClose(true)} />
+      ) : (
+        <>
+          <PinPad
+            prompt={t("crew.enterPin")}
+            error={triesLeft < PIN_TRIES && t("crew.wrongPin", { count: triesLeft })}
+            onEnter={tryPin}
+          />
+          <Button
+            kind="text"
+            title={t("crew.usePassword")}
+            onPress={() => setPrefersPassword(true)}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+/** Wraps an action so that, on a shared device left idle, the current person must prove it is them. */
+export function useUnlocked() {
+  const { crew, settings } = useKitchen();
+  const overlays = useOverlays();
+  return (action) =>
+    async (...args) => {
+      const state = crew.store.getState();
+      const isLocked = timeUntilLock(state, settings.get(), Date.now()) === 0;
+      if (isLocked && !(await overlays.open(ProveDialog, { personId: state.currentId }))) return;
+      crew.noteActivity();
+      await action(...args);
+    };
+}

@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
+import { usePerson } from "../../hooks/useCrew.js";
+import { useTask } from "../../hooks/useTask.js";
+import Button from "../controls/Button.js";
+import Sheet from "../overlays/Sheet.js";
+import ErrorNote from "../status/ErrorNote.js";
+import PinPad from "./PinPad.js";
+
+export default function SetPinDialog({ onClose }) {
+  const { t } = useTranslation();
+  const { crew } = useKitchen();
+  const { toast } = useOverlays();
+  const hasPin = usePerson()?.hasPin;
+  const [first, setFirst] = useState(null);
+  const [differed, setDiffered] = useState(false);
+
+  const save = useTask(async (pin) => {
+    await crew.setPin(pin);
+    if (pin) toast(t("crew.pinSaved"));
+    onClose();
+  });
+
+  function enter(pin) {
+    if (pin === first) return save.run(pin);
+    setDiffered(first !== null);
+    return setFirst(first === null ? pin : null);
+  }
+
+  return (
+    <Sheet title={t("crew.choosePin")} onClose={onClose}>
+      <PinPad
+        prompt={t(first === null ? "crew.pinPurpose" : "crew.repeatPin")}
+        error={differed && t("crew.pinsDiffer")}
+        onEnter={enter}
+      />
+      <ErrorNote error={save.error} />
+      <Button
+        kind="text"
+        title={t(hasPin ? "crew.removePin" : "common.notNow")}
+        onPress={save.run}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { useOverlays } from "../../context/ServicesContext.js";
+import { useIsOffline } from "../../hooks/useIsOffline.js";
+import { useRefusedWrites } from "../../hooks/useOutbox.js";
+import { useSyncSummary } from "../../hooks/useSyncSummary.js";
+import Note from "./Note.js";
+import RefusedWritesDialog from "./RefusedWritesDialog.js";
+
+function OfflineMarker() {
+  const { t } = useTranslation();
+  return <Note strip kind="neutral" text={`${t("sync.offline")} · ${useSyncSummary()}`} />;
+}
+
+export default function SyncStrip() {
+  const { t } = useTranslation();
+  const overlays = useOverlays();
+  const isOffline = useIsOffline();
+  const refused = useRefusedWrites();
+  return (
+    <>
+      {isOffline && <OfflineMarker />}
+      {refused.length > 0 && (
+        <Note
+          strip
+          kind="danger"
+          title={t("sync.refused", { count: refused.length })}
+          action={t("common.review")}
+          onAction={() => overlays.open(RefusedWritesDialog)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import TextField from "../../../components/controls/TextField.js";
+import FormDialog from "../../../components/overlays/FormDialog.js";
+
+/** Closes with the pasted text. */
+export default function PasteDialog({ title, hint, onClose }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  return (
+    <FormDialog
+      title={title}
+      submit={t("common.continue")}
+      task={{ run: () => onClose(text) }}
+      isDirty={text !== ""}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        multiline
+        autoCorrect={false}
+        label={t("form.pasteHere")}
+        hint={hint}
+        value={text}
+        onChangeText={setText}
+      />
+    </FormDialog>
+  );
+}

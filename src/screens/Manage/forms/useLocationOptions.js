@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { usePerson } from "../../../hooks/useCrew.js";
+
+export function useLocationOptions() {
+  return (usePerson()?.locations ?? []).map(({ id, name }) => ({ value: id, title: name }));
+}
+
+/** Where a recipe is seen: by the whole group, or at one location. */
+export function useScopeOptions() {
+  const { t } = useTranslation();
+  return [{ value: null, title: t("editor.wholeGroup") }, ...useLocationOptions()];
+}
+
+export function useLocationName() {
+  const options = useLocationOptions();
+  return (id) => options.find(({ value }) => value === id)?.title;
+}

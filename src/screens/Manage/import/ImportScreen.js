@@ -1,0 +1,19 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Screen from "../../../components/layout/Screen.js";
+import ImportPreview from "./ImportPreview.js";
+import ImportStart from "./ImportStart.js";
+
+export default function ImportScreen() {
+  const { t } = useTranslation();
+  const [{ preview, finished }, setStage] = useState({});
+  return (
+    <Screen title={t("import.title")}>
+      {preview ? (
+        <ImportPreview first={preview} onEnd={(summary) => setStage({ finished: summary })} />
+      ) : (
+        <ImportStart finished={finished} onRead={(read) => setStage({ preview: read })} />
+      )}
+    </Screen>
+  );
+}

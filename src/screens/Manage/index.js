@@ -1,0 +1,14 @@
+export { default as RecipeEditorScreen } from "./editor/RecipeEditorScreen.js";
+export { default as RecipeHistoryScreen } from "./editor/RecipeHistoryScreen.js";
+export { default as ExportScreen } from "./export/ExportScreen.js";
+export { default as ImportScreen } from "./import/ImportScreen.js";
+export { default as ReviewScreen } from "./import/ReviewScreen.js";
+export { default as ManageScreen } from "./ManageScreen.js";
+export { default as DevicesScreen } from "./people/DevicesScreen.js";
+export { default as NoticeDialog } from "./people/NoticeDialog.js";
+export { default as FillDayDialog } from "./prep/FillDayDialog.js";
+export { default as PrepItemDialog } from "./prep/PrepItemDialog.js";
+export { default as TemplatesScreen } from "./prep/TemplatesScreen.js";
+export { default as AcknowledgementsScreen } from "./reports/AcknowledgementsScreen.js";
+export { default as DiscardsScreen } from "./reports/DiscardsScreen.js";
+export { default as PrintLogScreen } from "./reports/PrintLogScreen.js";

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+import Text from "../../../components/Text.js";
+import { useWords } from "../../../hooks/useWords.js";
+import MeasureRow from "./MeasureRow.js";
+
+export default function IngredientTable({ recipe: { ingredients, linkedIds }, book, scale }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  // A sub recipe that no ingredient names still belongs on the sheet.
+  const otherSubs = linkedIds
+    .filter((id) => book.recipes.has(id) && !ingredients.some(({ recipeId }) => recipeId === id))
+    .map((id) => book.recipes.get(id))
+    .map(({ id, name, nameEs }) => ({
+      item: name,
+      itemEs: nameEs,
+      recipeId: id,
+      group: t("fields.linkedIds"),
+    }));
+  const rows = [...ingredients, ...otherSubs];
+  if (rows.length === 0) return <Text tone="muted">{t("recipe.noIngredients")}</Text>;
+
+  return (
+    <View>
+      {rows.map((ingredient, index) => (
+        <Fragment key={index}>
+          {ingredient.group !== rows[index - 1]?.group && (
+            <Text bold tone="muted" style={styles.group}>
+              {ingredient.group}
+            </Text>
+          )}
+          <MeasureRow
+            {...{ ingredient, scale }}
+            onOpen={
+              book.recipes.has(ingredient.recipeId) &&
+              (() => navigation.push("Recipe", { id: ingredient.recipeId }))
+            }
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { paddingTop: 14 },
+});

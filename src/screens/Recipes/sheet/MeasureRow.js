@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useTheme } from "react-native-paper";
+import RoundCheck from "../../../components/controls/RoundCheck.js";
+import Touchable from "../../../components/controls/Touchable.js";
+import Icon from "../../../components/Icon.js";
+import Text from "../../../components/Text.js";
+import { useWords } from "../../../hooks/useWords.js";
+import { themedStyles } from "../../../theme.js";
+
+/** One ingredient, which a tap ticks off. The name of a sub recipe opens it instead. */
+export default function MeasureRow({ ingredient, scale, onOpen }) {
+  const { amount, itemName } = useWords();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [isTicked, setIsTicked] = useState(false);
+  const measure = amount(ingredient, scale);
+
+  const name = (
+    <Text
+      size="lead"
+      bold={Boolean(onOpen)}
+      tone={onOpen ? "accent" : "plain"}
+      style={[styles.name, isTicked && styles.ticked]}
+    >
+      {itemName(ingredient)}
+      {ingredient.note && <Text size="lead" tone="muted">{`, ${ingredient.note}`}</Text>}
+    </Text>
+  );
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isTicked}
+        aria-label={`${measure} ${itemName(ingredient)}`}
+        onPress={() => setIsTicked(!isTicked)}
+        style={[styles.part, !onOpen && styles.rest]}
+      >
+        <RoundCheck checked={isTicked} scale={0.8} />
+        <Text bold size="lead" style={[styles.amount, isTicked && styles.ticked]}>
+          {measure}
+        </Text>
+        {!onOpen && name}
+      </Touchable>
+      {onOpen && (
+        <Touchable role="link" onPress={onOpen} style={[styles.part, styles.rest]}>
+          {name}
+          <Icon name="chevron-right" color={colors.primary} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, sizes }) => ({
+  row: {
+    flexDirection: "row",
+    gap: sizes.gap,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+  },
+  part: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: sizes.gap,
+    minHeight: sizes.target,
+    paddingVertical: 6,
+  },
+  rest: { flex: 1 },
+  amount: { width: sizes.text.lead * 5 },
+  name: { flexShrink: 1 },
+  ticked: { color: colors.onSurfaceVariant, textDecorationLine: "line-through" },
+}));

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import Button from "../../components/controls/Button.js";
+import Page from "../../components/layout/Page.js";
+import Screen from "../../components/layout/Screen.js";
+import Stack from "../../components/layout/Stack.js";
+import LocationRow from "../../components/LocationRow.js";
+import { useKitchen } from "../../context/ServicesContext.js";
+import { useLocation, usePerson } from "../../hooks/useCrew.js";
+
+export default function LocationPickerScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { settings, crew } = useKitchen();
+  const locations = usePerson()?.locations ?? [];
+  const activeId = useLocation()?.id;
+  const choose = (id) => (id === activeId ? navigation.goBack() : settings.set({ locationId: id }));
+
+  return (
+    <Screen title={t("locations.choose")}>
+      <Page narrow>
+        <Stack gap="none">
+          {locations.map((location) => (
+            <LocationRow
+              key={location.id}
+              location={location}
+              detail={location.id === activeId && t("locations.current")}
+              onPress={() => choose(location.id)}
+            />
+          ))}
+        </Stack>
+        {!activeId && <Button kind="text" title={t("settings.signOut")} onPress={crew.signOut} />}
+      </Page>
+    </Screen>
+  );
+}
