@@ -1,7 +1,7 @@
-import { readFile } from "node:fs/promises";
+import { access } from "node:fs/promises";
 import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
-import { readRecipeFile } from "../import/readers/index.js";
+import { readUploads } from "../import/readUploads.js";
 
 const USAGE = `Usage: npm run import -- --dry-run FILE...
 
@@ -19,14 +19,12 @@ async function run() {
   }
   if (!values["dry-run"] || paths.length === 0) throw new Error(USAGE);
 
-  const results = [];
-  for (const path of paths) {
-    // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
-    const bytes = await readFile(resolve(process.env.INIT_CWD ?? ".", path));
-    results.push(await readRecipeFile({ name: basename(path), bytes }));
-  }
-  const recipes = results.flatMap((result) => result.recipes);
-  const problems = results.flatMap((result) => result.problems);
+  // npm runs scripts from the project's root, and keeps the caller's folder in INIT_CWD.
+  const folder = process.env.INIT_CWD ?? ".";
+  const files = paths.map((path) => ({ name: basename(path), path: resolve(folder, path) }));
+  await Promise.all(files.map(({ path }) => access(path)));
+  const { recipes: incoming, problems } = await readUploads(files, {});
+  const recipes = incoming.map(({ upload, ...recipe }) => recipe);
   console.log(JSON.stringify({ recipes, problems }, null, 2));
   return recipes.length > 0 ? 0 : 1;
 }

@@ -15,10 +15,15 @@ async function* readLater(path) {
   yield* createReadStream(path);
 }
 
+// Plain ASCII reads the same in every encoding, so no guess at one can change a letter.
+function asciiJson(value) {
+  const escaped = (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, "0")}`;
+  return JSON.stringify(value, null, 1).replace(/[^\n -~]/g, escaped);
+}
+
 /** The whole book as a ZIP stream: book.json, any further parts, and every photo, video and PDF. */
-export async function bookArchive({ store, disk }, orgId, recipes) {
+export async function bookArchive({ store, disk }, orgId, { recipes, locations }) {
   const { db } = store;
-  const locations = indexById(await db.locations.find({ orgId }));
   const used = { orgId, id: { in: recipes.flatMap(fileIdsOf) } };
   if ((await db.files.sum("size", used)) > LIMITS.importArchiveBytes - LIMITS.importFileBytes) {
     throw tooLarge("An exported book", LIMITS.importArchiveBytes);
@@ -42,7 +47,7 @@ export async function bookArchive({ store, disk }, orgId, recipes) {
     const slice = recipes.slice(part * RECIPES_PER_PART, (part + 1) * RECIPES_PER_PART);
     const book = { format: "ninthpan-book", version: 1, recipes: slice.map(exported) };
     const name = part === 0 ? "book.json" : `book-${part + 1}.json`;
-    zip.file(name, Buffer.from(JSON.stringify(book, null, 1)), { compression: "DEFLATE" });
+    zip.file(name, Buffer.from(asciiJson(book)), { compression: "DEFLATE" });
   }
   for (const file of files.values()) {
     zip.file(pathOf(file.id), Readable.from(readLater(disk.pathOf(file)), { objectMode: false }));

@@ -26,21 +26,31 @@ const COLUMNS = [
   ["item", "Ingredient", 28],
   ["itemEs", "Spanish ingredient", 24],
   ["note", "Ingredient note", 24],
+  ["locationName", "Only at location", 18],
+  ["deactivated", "Deactivated", 12],
 ];
 
 // Text cells: a formula stays as typed, and Excel does not turn 1/2 into a date.
 const AS_TEXT = { numFmt: "@", alignment: { vertical: "top" } };
 
-function rowsOf(recipe, book) {
+function rowsOf(recipe, book, locations) {
   const { allergens, checked } = rollUpAllergens(recipe, book);
   const [first, ...rest] = recipe.ingredients.map((ingredient) => ({
     ...ingredient,
     quantity: quantityText(ingredient),
   }));
-  return [{ ...recipe, allergens: allergenCell(allergens, checked), ...first }, ...rest];
+  const cells = {
+    ...recipe,
+    allergens: allergenCell(allergens, checked),
+    // A cell cannot say that its translation is out of date.
+    procedureEs: recipe.spanishStale ? "" : recipe.procedureEs,
+    locationName: locations.get(recipe.locationId)?.name,
+    deactivated: recipe.active ? "" : "yes",
+  };
+  return [{ ...cells, ...first }, ...rest];
 }
 
-async function writeWorkbook(stream, recipes) {
+async function writeWorkbook(stream, recipes, locations) {
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream,
     useStyles: true,
@@ -52,15 +62,15 @@ async function writeWorkbook(stream, recipes) {
 
   const book = indexById(recipes);
   for (const recipe of recipes) {
-    rowsOf(recipe, book).forEach((row) => sheet.addRow(row).commit());
+    rowsOf(recipe, book, locations).forEach((row) => sheet.addRow(row).commit());
     await otherRequests();
   }
   await workbook.commit();
 }
 
 /** A spreadsheet with a row per ingredient, as a stream. With no recipes it is the template. */
-export function bookWorkbook(recipes) {
+export function bookWorkbook({ recipes, locations }) {
   const stream = new PassThrough();
-  writeWorkbook(stream, recipes).catch((error) => stream.destroy(error));
+  writeWorkbook(stream, recipes, locations).catch((error) => stream.destroy(error));
   return stream;
 }

@@ -5,8 +5,9 @@ import { addLocation } from "../accounts/locations.js";
 import { invalid, Refusal } from "../errors.js";
 import { editedContent } from "../recipes/edit.js";
 import { saveRecipes } from "../recipes/save.js";
-import { fieldsForUpdate, givenFields } from "./merge.js";
-import { matchAgainstBook } from "./preview.js";
+import { matchAgainstBook } from "./match.js";
+import { givenFields, updatedContent } from "./merge.js";
+import { parentsFinder } from "./undo.js";
 
 /** Points an exported recipe's links at this book's ids. */
 function relinked({ linkedIds = [], ingredients }, idsInBook) {
@@ -22,17 +23,9 @@ function relinked({ linkedIds = [], ingredients }, idsInBook) {
 }
 
 function fieldsOf(recipe, choice, files, idsInBook) {
-  const read = {
-    ...recipe,
-    labelName: recipe.hasOwnLabelName ? recipe.labelName : null,
-    ...files,
-    ...relinked(recipe, idsInBook),
-  };
-  const chosen = pick(choice, ["type", "category", "station", "shelfLifeDays"]);
   return {
-    ...givenFields(read),
-    ...givenFields(chosen),
-    ...(recipe.allergens && { allergens: recipe.allergens }),
+    ...givenFields({ ...recipe, ...files, ...relinked(recipe, idsInBook) }),
+    ...givenFields(pick(choice, ["type", "category", "station", "shelfLifeDays"])),
   };
 }
 
@@ -45,7 +38,7 @@ async function scopeOf(change, { locationName }, choice, locationIds) {
 }
 
 export function summaryOf({ id, status, fileNames, createdAt, items }) {
-  const created = items.filter(({ version }) => version === 1).length;
+  const created = items.filter(({ isNew }) => isNew).length;
   return { id, status, fileNames, createdAt, created, updated: items.length - created };
 }
 
@@ -61,7 +54,7 @@ export async function commitImport(change, id, { incoming, choices, filesByIndex
   const record = await db.imports.get(id);
   if (record.status !== "previewed") return summaryOf(record);
 
-  const { book, locationIds, matches } = await matchAgainstBook(db, orgId, incoming);
+  const { book, locationIds, ids, matches } = await matchAgainstBook(db, orgId, incoming);
   const isOutdated = ({ action, index, version }) =>
     action === "update" && (!matches[index] || matches[index].version !== version);
   if (choices.some(isOutdated)) {
@@ -69,12 +62,14 @@ export async function commitImport(change, id, { incoming, choices, filesByIndex
   }
   // A name that has arrived since the preview, as from the same import twice, is not made again.
   const wanted = choices.filter(({ action, index }) => action === "update" || !matches[index]);
-  const ids = matches.map((match) => match?.id);
   for (const { index } of wanted) ids[index] ??= randomUUID();
-  const pairs = incoming.map((recipe, index) => [recipe.id, ids[index]]);
-  const idsInBook = new Map(pairs.filter((pair) => pair.every(Boolean)));
+  const chosen = new Set(wanted.map(({ index }) => index));
+  const idsInBook = new Map(
+    incoming.flatMap((recipe, index) =>
+      recipe.id && (matches[index] || chosen.has(index)) ? [[recipe.id, ids[index]]] : [],
+    ),
+  );
 
-  const stored = indexById(book);
   const drafts = [];
   for (const choice of wanted) {
     const [recipe, match] = [incoming[choice.index], matches[choice.index]];
@@ -82,12 +77,19 @@ export async function commitImport(change, id, { incoming, choices, filesByIndex
       ...fieldsOf(recipe, choice, filesByIndex.get(choice.index), idsInBook),
       ...(await scopeOf(change, recipe, choice, locationIds)),
     };
-    const edit = match ? fieldsForUpdate(match, fields, stored) : fields;
-    drafts.push({ ...editedContent(match, edit), id: ids[choice.index] });
+    const content = match ? updatedContent(match, fields, book) : editedContent(null, fields);
+    drafts.push({ ...content, id: ids[choice.index] });
   }
 
   const saved = await saveRecipes(change, drafts, { note: changeNote });
-  const items = saved.map((recipe) => ({ recipeId: recipe.id, version: recipe.version }));
+  const matched = indexById(matches.filter(Boolean));
+  const parentsOf = parentsFinder(new Map([...book, ...indexById(saved)]));
+  const items = saved.map(({ id: recipeId, version }) => ({
+    recipeId,
+    version,
+    isNew: !matched.has(recipeId),
+    parentIds: parentsOf(recipeId),
+  }));
   await db.imports.update({ id }, { status: "done", items });
   return summaryOf({ ...record, status: "done", items });
 }

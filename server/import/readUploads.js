@@ -2,9 +2,9 @@ import { readFile } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
 import { z } from "zod";
 import { LIMITS } from "../../src/constants/limits.js";
-import { labelNameFrom } from "../../src/domain/recipes.js";
-import { idField, requiredText } from "../../src/domain/schemas/fields.js";
+import { idField, requiredText, textField } from "../../src/domain/schemas/fields.js";
 import { recipeContentSchema } from "../../src/domain/schemas/recipe.js";
+import { foldText } from "../../src/utils/text.js";
 import { isArchiveName, openArchive } from "./archive.js";
 import { readRecipeFile } from "./readers/index.js";
 import { describeProblem } from "./readers/problems.js";
@@ -14,6 +14,7 @@ const inMb = (bytes) => ({ limit: bytes / 2 ** 20 });
 // What is read must pass the rules of a typed recipe. The extra fields come from our own export.
 const incomingSchema = recipeContentSchema.omit({ locationId: true, pdfFileId: true }).extend({
   type: recipeContentSchema.shape.type.nullable(),
+  labelName: textField(LIMITS.labelName),
   id: idField.optional(),
   locationName: requiredText(LIMITS.locationName).nullish(),
   media: z.array(z.object({ kind: z.enum(["photo", "video"]), path: z.string() })).default([]),
@@ -57,8 +58,7 @@ function admit({ recipes, problems, questions, entries = new Map() }, upload) {
     const { name, source } = recipe;
     const note = (code, params) =>
       problems.push(describeProblem(source.file, code, { recipe: name, ...params }, source.row));
-    const labelName = recipe.labelName || labelNameFrom(name);
-    const { data } = incomingSchema.safeParse({ ...recipe, labelName });
+    const { data } = incomingSchema.safeParse(recipe);
     if (!data) {
       note("brokenRow");
       return [];
@@ -66,18 +66,23 @@ function admit({ recipes, problems, questions, entries = new Map() }, upload) {
     const media = data.media.filter(({ path }) => entries.has(path));
     const pdf = entries.has(data.pdf) ? data.pdf : null;
     if (media.length < data.media.length || pdf !== data.pdf) note("missingFiles");
-    return { ...data, media, pdf, source, upload, hasOwnLabelName: Boolean(recipe.labelName) };
+    return { ...data, media, pdf, source, upload };
   });
   return { recipes: admitted, problems, questions };
 }
 
 function withoutRepeats({ recipes, problems, questions }) {
-  const seen = new Set();
+  const [contents, names] = [new Set(), new Set()];
   const distinct = recipes.filter(({ source, upload, ...content }) => {
-    const key = JSON.stringify(content);
-    if (!seen.has(key)) return seen.add(key);
-    problems.push(describeProblem(source.file, "repeated", { recipe: content.name }, source.row));
-    return false;
+    const note = (code) =>
+      problems.push(describeProblem(source.file, code, { recipe: content.name }, source.row));
+    const whole = JSON.stringify(content);
+    const name = [foldText(content.name), content.locationName, content.active].join("\n");
+    const isRepeat = contents.has(whole);
+    if (names.has(name)) note(isRepeat ? "repeated" : "sameName");
+    contents.add(whole);
+    names.add(name);
+    return !isRepeat;
   });
   return { recipes: distinct, problems, questions };
 }

@@ -1,9 +1,16 @@
 import { findLinkConflict, usesFinder } from "../../src/domain/links.js";
-import { indexById } from "../../src/utils/collections.js";
+import { groupBy, indexById } from "../../src/utils/collections.js";
 import { Refusal } from "../errors.js";
 import { earlierDraft } from "../recipes/edit.js";
 import { findRecipes } from "../recipes/records.js";
 import { saveRecipes } from "../recipes/save.js";
+
+/** Gives a function that lists the ids of the recipes which link one directly. */
+export function parentsFinder(book) {
+  const links = [...book.values()].flatMap(({ id, linkedIds }) => linkedIds.map((to) => [to, id]));
+  const byTarget = groupBy(links, ([to]) => to);
+  return (id) => byTarget.get(id)?.map(([, from]) => from) ?? [];
+}
 
 /** Holding one recipe back can hold back its sub recipes too, so this repeats until all fit. */
 function withoutLinkConflicts(drafts, book) {
@@ -21,10 +28,13 @@ export async function undoImport(change, id, changeNote) {
 
   const book = indexById(await findRecipes(db, { orgId }));
   const isUntouched = ({ recipeId, version }) => book.get(recipeId).version === version;
+  const parentsOf = parentsFinder(book);
+  const hasNoNewLink = ({ recipeId, parentIds }) =>
+    parentsOf(recipeId).every((parentId) => parentIds.includes(parentId));
   const wanted = [];
-  for (const { recipeId, version } of items.filter(isUntouched)) {
+  for (const { recipeId, version, isNew } of items.filter(isUntouched).filter(hasNoNewLink)) {
     const deactivated = { ...book.get(recipeId), active: false };
-    wanted.push(version === 1 ? deactivated : await earlierDraft(db, recipeId, version - 1));
+    wanted.push(isNew ? deactivated : await earlierDraft(db, recipeId, version - 1));
   }
   const drafts = withoutLinkConflicts(wanted, book);
   await saveRecipes(change, drafts, { note: changeNote });

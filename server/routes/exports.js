@@ -1,3 +1,4 @@
+import { indexById } from "../../src/utils/collections.js";
 import { orderByText } from "../../src/utils/text.js";
 import { bookArchive } from "../export/bookArchive.js";
 import { bookWorkbook } from "../export/bookWorkbook.js";
@@ -5,10 +6,11 @@ import { sendDownload } from "../http/downloads.js";
 import { findRecipes } from "../recipes/records.js";
 
 export async function exportRoutes(app) {
-  async function wholeBook({ orgId }) {
-    const recipes = await app.store.snapshot((db) => findRecipes(db, { orgId }));
-    return orderByText(recipes, ({ name }) => name);
-  }
+  const wholeBook = ({ orgId }) =>
+    app.store.snapshot(async (db) => ({
+      recipes: orderByText(await findRecipes(db, { orgId }), ({ name }) => name),
+      locations: indexById(await db.locations.find({ orgId })),
+    }));
 
   app.get("/export/book.zip", {
     config: { access: "admin" },
@@ -29,6 +31,7 @@ export async function exportRoutes(app) {
   app.get("/export/template.xlsx", {
     config: { access: "admin" },
     schema: { summary: "An empty spreadsheet to fill in and import" },
-    handler: async (request, reply) => sendDownload(reply, "template.xlsx", bookWorkbook([])),
+    handler: async (request, reply) =>
+      sendDownload(reply, "template.xlsx", bookWorkbook({ recipes: [] })),
   });
 }

@@ -15,6 +15,8 @@ import { workspaceOf } from "../import/workspace.js";
 import { idParams } from "./shapes.js";
 
 const IMPORTS_LISTED = 20;
+// Room for a choice that overrides every field.
+const CHOICE_BYTES = 512;
 const noteSchema = z.object({ changeNote: textField(LIMITS.changeNote).default("") });
 
 const choiceSchema = importOverridesSchema.extend({
@@ -32,6 +34,18 @@ async function receiveUploads(request, workspace) {
     room -= await receive(file, workspace.uploadPath(earlier.length), { what: name, maxBytes });
     return name;
   });
+}
+
+async function saveChoices(app, user, id, { choices, changeNote }) {
+  const workspace = workspaceOf(app.disk, id);
+  const { recipes: incoming } = await workspace.load();
+  assertChoicesFit(choices, incoming);
+  const filesByIndex = await storeArchivedFiles(app, user.orgId, workspace, incoming, choices);
+  const summary = await app.write(user, (change) =>
+    commitImport(change, id, { incoming, choices, filesByIndex, changeNote }),
+  );
+  await workspace.discard();
+  return summary;
 }
 
 export async function importRoutes(app) {
@@ -88,6 +102,7 @@ export async function importRoutes(app) {
 
   app.post("/imports/:id/commit", {
     config,
+    bodyLimit: LIMITS.importRecipes * CHOICE_BYTES,
     schema: {
       summary: "Import the chosen recipes, all or none. A repeat changes nothing",
       params: idParams,
@@ -95,21 +110,14 @@ export async function importRoutes(app) {
     },
     async handler({ user, resource: record, body }) {
       if (record.status !== "previewed") return summaryOf(record);
-      const workspace = workspaceOf(app.disk, record.id);
-      const { recipes: incoming } = await workspace.load();
-      assertChoicesFit(body.choices, incoming);
-      const filesByIndex = await storeArchivedFiles(
-        app,
-        user.orgId,
-        workspace,
-        incoming,
-        body.choices,
-      );
-      const summary = await app.write(user, (change) =>
-        commitImport(change, record.id, { ...body, incoming, filesByIndex }),
-      );
-      await workspace.discard();
-      return summary;
+      try {
+        return await saveChoices(app, user, record.id, body);
+      } catch (error) {
+        // A repeat that overlaps the first request finds the uploads cleared away under it.
+        const latest = await db.imports.get(record.id);
+        if (latest?.status !== "done") throw error;
+        return summaryOf(latest);
+      }
     },
   });
 

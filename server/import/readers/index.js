@@ -9,8 +9,10 @@ import { readJson } from "./json.js";
 import { Unreadable, describeProblem } from "./problems.js";
 import { finishRecipe } from "./recipe.js";
 import { readText } from "./text.js";
-import { readWordDocument } from "./word.js";
-import { readWorkbook } from "./workbook.js";
+
+// Every reading starts a thread, and these two libraries take longer to load than most files to read.
+const readWorkbook = async (...file) => (await import("./workbook.js")).readWorkbook(...file);
+const readWordDocument = async (...file) => (await import("./word.js")).readWordDocument(...file);
 
 /** Pasted text can be anything that was on the clipboard. */
 function readAnyText(text, context) {

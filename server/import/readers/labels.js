@@ -10,6 +10,9 @@ const LABELS = {
   category:
     "category, categories, recipe category, course, menu section, categoria, categorias, familia",
   station: "station, work station, estacion, partida, area",
+  // A bare "Location" is as often the walk-in as a restaurant.
+  locationName: "only at location",
+  deactivated: "deactivated",
   yieldText: `yield, yields, yield text, recipe yield, total yield, batch yield, yield qty, yield amount,
     yield quantity, makes, batch size, rendimiento, rinde`,
   yieldUnit: "yield unit, yield uom, unidad de rendimiento",

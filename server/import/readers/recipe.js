@@ -4,7 +4,7 @@ import { foldText } from "../../../src/utils/text.js";
 import { oneLine } from "./draft.js";
 import { readIngredients } from "./ingredients.js";
 import { Unreadable } from "./problems.js";
-import { isSpanish, readAllergens, readShelfLife, readType } from "./values.js";
+import { isSpanish, isYes, readAllergens, readShelfLife, readType } from "./values.js";
 
 const QUOTED_LENGTH = 80;
 
@@ -109,6 +109,8 @@ export function finishRecipe({ values, entries, row }, context) {
     shelfLifeDays: shelfLifeDaysOf(all("shelfLifeDays"), note),
     storage: fit(all("storage").join("\n"), LIMITS.storage),
     storageEs: fit(all("storageEs").join("\n"), LIMITS.storage),
+    ...(values.locationName && { locationName: single(all("locationName"), LIMITS.locationName) }),
+    ...(all("deactivated").some(isYes) && { active: false }),
     source: { file: context.file, row },
   };
   checkLengths(recipe);

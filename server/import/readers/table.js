@@ -4,7 +4,7 @@ import { findHeader, mapColumns } from "./columns.js";
 import { addValue, splitIngredientList, startDraft, startsWithAmount } from "./draft.js";
 import { checkRecipeCount } from "./guards.js";
 import { unitOfLabel } from "./labels.js";
-import { isBlank } from "./values.js";
+import { isBlank, isYes } from "./values.js";
 
 const INGREDIENT_FIELDS = [
   "ingredients",
@@ -81,7 +81,7 @@ function settleNotes(rows, columns, nameIndex) {
 
 function markedAllergen(label, text) {
   if (isBlank(text) || /^(?:no?|none|0|false)$/i.test(text)) return "";
-  return /^(?:x|y|yes|s[ií]|1|true|[✓✔])$/i.test(text) ? label : `${label} ${text}`;
+  return isYes(text) ? label : `${label} ${text}`;
 }
 
 function addRow({ draft, lastCells }, { cells, row }, columns, layout) {

@@ -4,6 +4,7 @@ import { QUANTITY_PATTERN, parseQuantity } from "../../../src/domain/amounts/qua
 import { foldText } from "../../../src/utils/text.js";
 
 export const isBlank = (text) => /^(?:|#?n\/?a|null|[-–—]+)$/i.test(text);
+export const isYes = (text) => /^(?:x|y|yes|s[ií]|1|true|[✓✔☑☒])$/i.test(text);
 
 const ALLERGEN_NAMES = {
   milk: "milk|dairy|lactose|leche|lacteos?|lactosa",
