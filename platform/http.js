@@ -1,15 +1,21 @@
 import { create } from "axios";
+import { DAY } from "../src/constants/time.js";
 import { ApiError } from "../src/data/services.js";
-import { textPart } from "./textPart";
 
 const ANSWER_LIMIT_MS = 15_000;
 const UPLOAD_STALL_LIMIT_MS = 60_000;
 // An import or a large upload is still being worked on after its last byte has gone.
 const WORK_LIMIT_MS = 10 * 60_000;
 
+function textPart(form, { name, text }) {
+  const type = "text/plain";
+  // React Native's FormData takes no File, and sends a part's `string` as its content.
+  return form.getParts ? { name, type, string: text } : new File([text], name, { type });
+}
+
 function formOf(files) {
   const form = new FormData();
-  for (const file of files) form.append("file", file.part ?? textPart(file));
+  for (const file of files) form.append("file", file.part ?? textPart(form, file));
   return form;
 }
 
@@ -18,14 +24,20 @@ function createDeadline(cancelSignal) {
   const controller = new AbortController();
   const abort = () => controller.abort();
   let timeout;
+  let hasEnded = false;
   cancelSignal?.addEventListener("abort", abort);
   if (cancelSignal?.aborted) abort();
   return {
     signal: controller.signal,
-    end: () => clearTimeout(timeout),
+    end() {
+      hasEnded = true;
+      clearTimeout(timeout);
+      cancelSignal?.removeEventListener("abort", abort);
+    },
     allow(ms) {
       clearTimeout(timeout);
-      timeout = setTimeout(abort, ms);
+      // axios throttles progress events, so one can come after the request has ended.
+      if (!hasEnded) timeout = setTimeout(abort, ms);
     },
   };
 }
@@ -36,6 +48,9 @@ export function createHttp(baseURL) {
     baseURL,
     adapter: ["xhr", "http"],
     allowAbsoluteUrls: false,
+    maxRedirects: 0,
+    // Out of the deadline's way. Given none, iOS may apply its own 60 s to a long import.
+    timeout: DAY,
     validateStatus: null,
   });
 
@@ -71,7 +86,8 @@ export function createHttp(baseURL) {
 
     async request(options) {
       const { status, data } = await send(options);
-      const isOurs = data !== null && typeof data === "object" && (status < 300 || data.code);
+      const isOurs =
+        status < 300 ? data && typeof data === "object" : typeof data?.code === "string";
       // A proxy's error page or a Wi-Fi login page is not our server answering.
       if (!isOurs) throw new ApiError({ code: "offline" });
       if (status >= 300) throw new ApiError(data, status);

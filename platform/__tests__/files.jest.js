@@ -43,6 +43,7 @@ test.each([
   ["a refusal", { status: 404 }],
   ["a broken connection", { chunks: ["ne", new Error("reset")] }],
   ["a body cut short", { chunks: ["ne"], totalBytes: 3 }],
+  ["a Wi-Fi login page", { chunks: ["\n<!doctype html>"] }],
   ["15 s of silence", { chunks: ["new"], gapMs: 15_001 }],
 ])("%s rejects and leaves only the earlier file", async (_name, response) => {
   await settled(download({ chunks: ["old"] }));

@@ -35,6 +35,12 @@ test("a value that Android could not read back is refused, and the old one kept"
   expect(await storage.getMany(["bucket"])).toEqual(["old"]);
 });
 
+test("one value that cannot be read does not cost the others", async () => {
+  jest.spyOn(console, "warn").mockReturnValueOnce();
+  disk.rows.set("bucket", "x".repeat(3_000_000)).set("timers", "[]");
+  expect(await storage.getMany(["bucket", "timers"])).toEqual([null, "[]"]);
+});
+
 test("a write that fails halfway rejects", async () => {
   disk.capacity = 5;
   await expect(storage.setMany(Object.entries({ a: "1234", b: "5678" }))).rejects.toThrow("full");

@@ -35,6 +35,10 @@ export class File {
   async base64() {
     return btoa(files.get(this.uri));
   }
+  open() {
+    const readBytes = (count) => new TextEncoder().encode(files.get(this.uri)).slice(0, count);
+    return { readBytes, close() {} };
+  }
   delete() {
     if (!files.delete(this.uri)) throw new Error("Path does not exist");
   }

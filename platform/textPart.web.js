@@ -1,1 +1,0 @@
-export const textPart = ({ name, text }) => new File([text], name, { type: "text/plain" });
