@@ -8,6 +8,14 @@ const pdfKeyOf = (recipe) => `${pdfPrefixOf(recipe)}v${recipe.pdfVersion}-${reci
 export function createFiles({ api }, { fileCache }) {
   const uris = new Map();
   let prefetching = Promise.resolve();
+  let wipes = 0;
+
+  async function download(key, fileId, params) {
+    const wipesBefore = wipes;
+    await fileCache.download(key, api.downloadSource(`/files/${fileId}`, params));
+    // It was on its way when the last person signed out.
+    if (wipes !== wipesBefore) await fileCache.remove([key]);
+  }
 
   async function olderPdfKeys(recipe) {
     const keys = await fileCache.keys();
@@ -16,7 +24,7 @@ export function createFiles({ api }, { fileCache }) {
 
   async function fetchPdf(recipe) {
     if (await fileCache.has(pdfKeyOf(recipe))) return;
-    await fileCache.download(pdfKeyOf(recipe), api.downloadSource(`/files/${recipe.pdfFileId}`));
+    await download(pdfKeyOf(recipe), recipe.pdfFileId);
     await fileCache.remove(await olderPdfKeys(recipe));
   }
 
@@ -35,9 +43,7 @@ export function createFiles({ api }, { fileCache }) {
 
     async imageUri(fileId, size, { mayFetch }) {
       const key = `${fileId}-${size}`;
-      if (mayFetch && !(await fileCache.has(key))) {
-        await fileCache.download(key, api.downloadSource(`/files/${fileId}`, { size }));
-      }
+      if (mayFetch && !(await fileCache.has(key))) await download(key, fileId, { size });
       uris.set(key, await fileCache.uri(key));
       return uris.get(key);
     },
@@ -62,9 +68,9 @@ export function createFiles({ api }, { fileCache }) {
     },
 
     async wipe() {
-      uris.clear();
-      await prefetching;
+      wipes += 1;
       await fileCache.remove(await fileCache.keys());
+      uris.clear();
     },
   };
 }

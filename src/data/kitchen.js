@@ -1,3 +1,4 @@
+import { SECOND } from "../constants/time.js";
 import { reportFailure } from "../utils/reportFailure.js";
 import { createApi } from "./api.js";
 import { createLocalCopy } from "./copy/localCopy.js";
@@ -14,6 +15,8 @@ import { createSync } from "./sync.js";
 import { keepInSync } from "./syncTriggers.js";
 import { runTimers } from "./timerAlarm.js";
 import { createTimers } from "./timers.js";
+
+const LOCK_CHECK_INTERVAL = 5 * SECOND;
 
 /** Builds the data layer on a set of services, and loads what the device has stored. */
 export async function openKitchen(services, { isTablet }) {
@@ -39,12 +42,17 @@ export async function openKitchen(services, { isTablet }) {
   return kitchen;
 }
 
-/** Nothing stays on the device that nobody signed in to it may see. */
+/**
+ * A copy or a draft goes with the last person who may see it. Files are shared between locations,
+ * so they stay until the last sign-out: whoever remains may need them offline.
+ */
 function wipeOnDeparture({ crew, localCopy, files, drafts }) {
   async function wipe({ people }) {
-    const wipedAny = await localCopy.keepOnly(people.flatMap(({ locationIds }) => locationIds));
-    if (wipedAny || people.length === 0) await files.wipe();
-    await drafts.keepOnly(people.map(({ id }) => id));
+    await Promise.all([
+      localCopy.keepOnly(people.flatMap(({ locationIds }) => locationIds)),
+      drafts.keepOnly(people.map(({ id }) => id)),
+      people.length === 0 && files.wipe(),
+    ]);
   }
   const tidy = (state) => wipe(state).catch(reportFailure("wipe the local copy"));
   tidy(crew.store.getState());
@@ -69,14 +77,26 @@ function prefetchOnSync({ localCopy, files }) {
   });
 }
 
+function keepLocked({ crew, device }) {
+  const interval = setInterval(crew.latchLock, LOCK_CHECK_INTERVAL);
+  const stopListening = device.onSleep(crew.latchLock);
+  return () => {
+    clearInterval(interval);
+    stopListening();
+  };
+}
+
 /** Starts the background work of an open kitchen, and gives a function that stops it. */
 export function runKitchen(kitchen, services, i18n) {
+  const { settings, crew, timers, outbox } = kitchen;
   const stops = [
     followLanguage(kitchen, i18n),
     runTimers({ ...kitchen, t: i18n.t }, services),
     keepInSync(kitchen, services),
     wipeOnDeparture(kitchen),
     prefetchOnSync(kitchen),
+    keepLocked(kitchen),
+    ...[settings, crew, timers, outbox].map((part) => part.followOtherTabs()),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stops.forEach((stop) => stop?.());
 }

@@ -1,5 +1,4 @@
 import { Mutex } from "async-mutex";
-import { persist } from "zustand/middleware";
 import { createStore } from "zustand/vanilla";
 import { reportFailure } from "../utils/reportFailure.js";
 
@@ -18,35 +17,84 @@ function parse(text) {
   }
 }
 
+function namesUnder(prefix, storedKeys) {
+  const keys = storedKeys.filter((key) => key.startsWith(PREFIX + prefix));
+  return keys.map((key) => key.slice(PREFIX.length));
+}
+
 /** JSON records on the device's storage. One that is missing or damaged reads as null. */
 export function createRecords(storage) {
+  const store = createStore(() => ({ hasUnsaved: false }));
+  const unsaved = new Map();
   const inOrder = new Mutex();
   const read = async (keys) => (await storage.getMany(keys.map((key) => PREFIX + key))).map(parse);
   const writeTexts = (pairs) => storage.setMany(pairs.map(([key, text]) => [PREFIX + key, text]));
   const write = (key, value) => writeTexts([[key, JSON.stringify(value)]]);
   const remove = (keys) => storage.removeMany(keys.map((key) => PREFIX + key));
 
-  async function keysUnder(prefix) {
-    const keys = (await storage.keys()).filter((key) => key.startsWith(PREFIX + prefix));
-    return keys.map((key) => key.slice(PREFIX.length));
-  }
+  const keysUnder = async (prefix) => namesUnder(prefix, await storage.keys());
 
-  /** Writes what exists nowhere else. On a full device, the copy makes room for it. */
-  function keep(key, value) {
-    async function evictAndRetry() {
+  /** On a full device, the copy makes room for `save`. One passing failure does not cost it. */
+  function withRoom(save) {
+    async function evictAndSave(error) {
+      const isTooLarge = error instanceof RangeError;
+      if (isTooLarge) throw error;
       await remove(await keysUnder(COPY_PREFIX));
-      await write(key, value);
+      return save();
     }
-    return inOrder
-      .runExclusive(() => write(key, value).catch(evictAndRetry))
-      .catch(reportFailure(`store ${key}`));
+    return save()
+      .catch(() => save())
+      .catch(evictAndSave);
   }
 
-  /** A zustand store that is kept on the device. `store.persist.rehydrate()` loads it. */
-  function keptStore(name, initial) {
-    const adapter = { getItem: async (key) => (await read([key]))[0], setItem: keep };
-    return createStore(persist(() => initial, { name, storage: adapter, skipHydration: true }));
+  async function writeUnsaved() {
+    let hasUnsaved = false;
+    for (const [key, value] of [...unsaved]) {
+      try {
+        await withRoom(() => write(key, value));
+        if (unsaved.get(key) === value) unsaved.delete(key);
+      } catch (error) {
+        hasUnsaved = true;
+        reportFailure(`store ${key}`)(error);
+      }
+    }
+    store.setState({ hasUnsaved });
   }
 
-  return { read, write, writeTexts, remove, keysUnder, keep, keptStore };
+  return {
+    store,
+    read,
+    write,
+    writeTexts,
+    remove,
+    keysUnder,
+    withRoom,
+
+    /** Writes what exists nowhere else. What cannot be written is held, and tried again. */
+    keep(key, value) {
+      unsaved.set(key, value);
+      return inOrder.runExclusive(writeUnsaved);
+    },
+    retryUnsaved: () => inOrder.runExclusive(writeUnsaved),
+
+    /** What was last given to `keep`, whether or not it has been written yet. */
+    readKept: (key) =>
+      inOrder.runExclusive(async () => {
+        const [stored] = await read([key]);
+        return unsaved.has(key) ? unsaved.get(key) : stored;
+      }),
+
+    /** Removes kept records, so that no write still on its way brings one back. */
+    discard(keys) {
+      keys.forEach((key) => unsaved.delete(key));
+      return inOrder.runExclusive(() => remove(keys));
+    },
+
+    /** Hears the keys under a prefix that another tab of the same browser has written. */
+    onWrittenElsewhere: (prefix, callback) =>
+      storage.onWrittenElsewhere?.((storedKeys) => {
+        const keys = namesUnder(prefix, storedKeys);
+        if (keys.length > 0) callback(keys);
+      }),
+  };
 }

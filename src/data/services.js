@@ -8,7 +8,8 @@
  * labelPrinter   send({ bitmap, copies, settings }) gives { outcome } of "accepted", "unconfirmed"
  *                or "failed" with `cause` and `mayHavePrinted`; check(settings); needsAddress
  * alarm          setRinging(on), scheduleAlerts(alerts), prepare(options), unlock(), onWarning(cb)
- * storage        getMany(keys), setMany(pairs), removeMany(keys), keys(), all on texts
+ * storage        getMany(keys), setMany(pairs), removeMany(keys), keys(), all on texts;
+ *                where tabs share it, onWrittenElsewhere(callback) calls back with their keys
  * secrets        get(key), set(key, text), remove(key)
  * fileCache      has(key), download(key, source), uri(key), base64(key), keys(), remove(keys)
  * pickers        pickMedia(options), pickDocuments(options), canUseCamera
@@ -27,6 +28,6 @@ export class ApiError extends Error {
 
   /** Whether the same request could succeed later. */
   get isTemporary() {
-    return this.status === 0 || this.status === 429 || this.status >= 500;
+    return [0, 408, 429].includes(this.status) || this.status >= 500;
   }
 }

@@ -1,11 +1,12 @@
 import { DEFAULT_PRINTER } from "../domain/labels/stock.js";
 import { foldText } from "../utils/text.js";
+import { createKeptStore } from "./keptStore.js";
 
 const RECENT_LABELS = 8;
 
 /** What belongs to this device, whoever is signed in. */
 export function createSettings(records, device) {
-  const store = records.keptStore("settings", {
+  const { store, load, followOtherTabs } = createKeptStore(records, "settings", {
     deviceId: null,
     deviceName: "",
     shared: false,
@@ -21,11 +22,12 @@ export function createSettings(records, device) {
 
   return {
     store,
+    followOtherTabs,
     get: store.getState,
     set: (values) => store.setState(values),
 
     async load({ isTablet }) {
-      await store.persist.rehydrate();
+      await load();
       if (!store.getState().deviceId)
         store.setState({ deviceId: device.newId(), shared: isTablet });
     },

@@ -1,79 +1,102 @@
+import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 import { unique } from "../utils/collections.js";
 import { reportFailure } from "../utils/reportFailure.js";
-import { LISTS } from "./copy/lists.js";
+import { clockOffsetFrom, isClockJump } from "./clock.js";
+import { LIST_NAMES } from "./copy/lists.js";
 import { createPuller } from "./copy/puller.js";
 import { WRITE_KINDS } from "./outbox/kinds.js";
 
-// A change to either can change who may be here.
-const touchesAccounts = (lists) => lists.includes("staff") || lists.includes("locations");
+const isLostAccess = ({ status }) => status === 401 || status === 403;
 
 /** Pulls changes and sends the outbox, one round at a time. */
-export function createSync({ api, localCopy, outbox, crew, settings }) {
+export function createSync({ api, records, localCopy, outbox, crew, settings }) {
   const store = createStore(() => ({ isOffline: false, recipesReceived: 0 }));
+  const turns = new Mutex();
   let opening = Promise.resolve(null);
-  let wanted = null;
-  let running = null;
+  let nextRound = null;
 
   async function open(locationId) {
     const copy = await localCopy.open(locationId);
-    const get = (path, params) =>
-      api.pull(path, { locationId, ...params }, crew.tokenFor(locationId));
-    const onProgress = (recipesReceived) => store.setState({ recipesReceived });
-    return copy && createPuller({ copy, get, deviceId: settings.get().deviceId, onProgress });
+    if (!copy) return null;
+    return createPuller({
+      copy,
+      get: (path, params) => api.pull(path, { locationId, ...params }, crew.tokenFor(locationId)),
+      refreshAccounts: crew.refresh,
+      deviceId: settings.get().deviceId,
+      onProgress: (recipesReceived) => store.setState({ recipesReceived }),
+    });
   }
 
-  async function hearPoll({ changed, clockOffset }) {
-    if (clockOffset !== settings.get().clockOffset) settings.set({ clockOffset });
-    if (touchesAccounts(changed)) await crew.refresh();
+  async function askWhatChanged(puller) {
+    const askedAt = performance.now();
+    const poll = await puller.poll();
+    const known = settings.get().clockOffset;
+    const clockOffset = clockOffsetFrom(poll.serverTime, performance.now() - askedAt, known);
+    if (clockOffset !== known) settings.set({ clockOffset });
+    if (isClockJump(clockOffset - known)) await outbox.correctTimes(clockOffset);
+    return poll;
   }
 
-  async function pull(puller, { everything, lists }) {
-    if (everything) return puller.pullAll(hearPoll);
-    if (touchesAccounts(lists)) await crew.refresh();
-    return puller.pullLists(lists.filter((name) => name in LISTS));
+  /** Lets delivered writes go once the copy shows them. */
+  async function settle({ pullsAll }) {
+    const delivered = outbox.store.getState().entries.filter((entry) => entry.delivered);
+    if (delivered.length === 0) return;
+    const changed = unique(delivered.map(({ kind }) => WRITE_KINDS[kind].list));
+    await (await opening)?.pullLists(pullsAll ? LIST_NAMES : changed);
+    await localCopy.stored();
+    await outbox.remove(delivered);
   }
 
-  async function round({ everything, lists }) {
+  /** While the server answers at all, a step that fails holds no other back. */
+  async function exchange({ everything, lists }, onFailure) {
     const puller = await opening;
+    const pullsAll = everything || store.getState().isOffline;
+    let poll = null;
     try {
-      // Pulling comes first: a changed allergen must not wait behind a month of queued writes.
-      if (puller)
-        await pull(puller, { lists, everything: everything || store.getState().isOffline });
-      else if (everything) await crew.refresh();
-
-      const delivered = await outbox.send();
-      if (delivered.length > 0) {
-        await puller?.pullLists(unique(delivered.map(({ kind }) => WRITE_KINDS[kind].list)));
-        await localCopy.stored();
-        await outbox.remove(delivered);
-      }
-      store.setState({ isOffline: false, recipesReceived: 0 });
+      if (puller && pullsAll) {
+        poll = await askWhatChanged(puller);
+        await puller.catchUp(poll);
+      } else if (puller) await puller.pullLists(lists);
+      else if (pullsAll) await crew.refresh();
     } catch (error) {
-      const lostAccess = error.status === 401 || error.status === 403;
-      if (lostAccess) await crew.refresh().catch(reportFailure("check who is signed in"));
-      else store.setState({ isOffline: true });
-      if (!lostAccess && !error.isTemporary) reportFailure("sync")(error);
+      onFailure(error);
+      if (!poll && error.code === "offline") return;
+    }
+
+    // Pulling comes first and in between: a changed allergen must not wait behind a month of writes.
+    for (let more = true; more;) {
+      more = await outbox.send().catch(onFailure);
+      await settle({ pullsAll: more }).catch(onFailure);
     }
   }
 
-  async function runRounds() {
-    while (wanted) {
-      const asked = wanted;
-      wanted = null;
-      await round(asked);
-    }
-    running = null;
+  async function round() {
+    const wanted = nextRound;
+    nextRound = null;
+    const failures = [];
+    const onFailure = (error) => void failures.push(error);
+    await exchange(wanted, onFailure);
+    if (failures.some(isLostAccess)) await crew.refresh().catch(onFailure);
+    await records.retryUnsaved();
+
+    // A server that refuses leaves the copy as stale as one that is silent, so both are marked.
+    const outages = failures.filter((error) => !isLostAccess(error));
+    outages.filter((error) => !error.isTemporary).forEach(reportFailure("sync"));
+    store.setState({
+      isOffline: outages.length > 0,
+      ...(!outages.length && { recipesReceived: 0 }),
+    });
   }
 
   /** Syncs the named lists, or all. Resolves once a round that began after the call has ended. */
   function run(lists) {
-    wanted = {
-      everything: !lists || Boolean(wanted?.everything),
-      lists: unique([...(wanted?.lists ?? []), ...(lists ?? [])]),
+    nextRound = {
+      everything: !lists || Boolean(nextRound?.everything),
+      lists: unique([...(nextRound?.lists ?? []), ...(lists ?? [])]),
+      ended: nextRound?.ended ?? turns.runExclusive(round),
     };
-    running ??= runRounds();
-    return running;
+    return nextRound.ended;
   }
 
   return { store, run, moveTo: (locationId) => (opening = open(locationId)) };

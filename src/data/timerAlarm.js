@@ -1,42 +1,29 @@
-import { SECOND } from "../constants/time.js";
+import { nextToEnd } from "../domain/timers.js";
+import { createJumpMeter } from "./clock.js";
 
 const TICK_MS = 250;
-const SMALLEST_CLOCK_JUMP = 2 * SECOND;
-
-/** Gives how far the device's clock was set since the last call. */
-function createJumpMeter(device) {
-  let skew = null;
-  let isAwake = true;
-  return {
-    // Steady time stands still while a device sleeps, which is no jump.
-    setAwake(awake) {
-      [skew, isAwake] = [null, awake];
-    },
-    measure() {
-      const before = skew;
-      skew = isAwake ? Date.now() - performance.now() : null;
-      const jump = before === null || skew === null ? 0 : Math.round(skew - before);
-      // Where sleep can come unannounced, a leap forward may be real time, and must ring.
-      const isCertain = jump < 0 || device.announcesSleep;
-      return isCertain && Math.abs(jump) >= SMALLEST_CLOCK_JUMP ? jump : 0;
-    },
-  };
-}
 
 /** Runs the timers' clock, and keeps the sound and the notifications in step with them. */
 export function runTimers({ timers, screen, t }, { alarm, device }) {
   const jumps = createJumpMeter(device);
   let known = timers.store.getState().timers;
   let ticking = null;
+  let nextEnd = null;
   let releaseScreen = null;
+  const tick = () => timers.tick(jumps.measure());
 
   function setTicking(on) {
     if (on === (ticking !== null)) return;
     clearInterval(ticking);
     releaseScreen?.();
-    jumps.setAwake(true);
-    ticking = on ? setInterval(() => timers.tick(jumps.measure()), TICK_MS) : null;
+    ticking = on ? setInterval(tick, TICK_MS) : null;
     releaseScreen = on ? screen.holdAwake() : null;
+  }
+
+  /** A hidden browser tab may run an interval only once a minute, but keeps a single timeout. */
+  function wakeFor(timer) {
+    clearTimeout(nextEnd);
+    nextEnd = timer && setTimeout(tick, timer.endsAt - Date.now() + TICK_MS);
   }
 
   function matchSound() {
@@ -47,8 +34,11 @@ export function runTimers({ timers, screen, t }, { alarm, device }) {
   function follow({ timers: latest }) {
     if (latest.length > known.length) alarm.prepare({ channelName: t("timers.title") });
     known = latest;
+    // These timers go by the clock as it is now, also when another tab has shifted them.
+    jumps.measure();
     const live = latest.filter(({ state }) => state !== "paused");
     setTicking(live.length > 0);
+    wakeFor(nextToEnd(latest));
     matchSound();
     alarm.scheduleAlerts(
       live.map(({ id, name, endsAt }) => ({
@@ -68,10 +58,11 @@ export function runTimers({ timers, screen, t }, { alarm, device }) {
     alarm.onWarning((warning) => timers.alarmState.setState({ warning })),
     device.onSleep(() => jumps.setAwake(false)),
     device.onWake(() => {
+      tick();
       jumps.setAwake(true);
-      timers.tick();
     }),
     () => setTicking(false),
+    () => wakeFor(null),
   ];
   follow(timers.store.getState());
   return () => stops.forEach((stop) => stop());

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import {
+  capTimer,
   extendTimer,
   pauseTimer,
   resumeTimer,
@@ -8,10 +9,11 @@ import {
   startTimer,
 } from "../domain/timers.js";
 import { indexById } from "../utils/collections.js";
+import { createKeptStore } from "./keptStore.js";
 
 /** Timers belong to the device: they outlive a restart, a sign-out and a change of location. */
 export function createTimers({ records, settings }, { device }) {
-  const store = records.keptStore("timers", { timers: [] });
+  const { store, load, followOtherTabs } = createKeptStore(records, "timers", { timers: [] });
   // Apart from the timers, so that a passing second redraws only digits and rings.
   const clock = createStore(() => ({ now: Date.now() }));
   const alarmState = createStore(() => ({ warning: null, isTesting: false }));
@@ -37,6 +39,7 @@ export function createTimers({ records, settings }, { device }) {
 
   return {
     store,
+    followOtherTabs,
     clock,
     alarmState,
     tick: (clockJump) => advance(undefined, clockJump),
@@ -62,8 +65,8 @@ export function createTimers({ records, settings }, { device }) {
     },
 
     async load() {
-      await store.persist.rehydrate();
-      advance();
+      await load();
+      advance((timers, now) => timers.map((timer) => capTimer(timer, now)));
     },
   };
 }

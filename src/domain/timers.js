@@ -45,6 +45,12 @@ export function shiftTimer(timer, jump) {
   return timer.state === "running" ? { ...timer, endsAt: timer.endsAt + jump } : timer;
 }
 
+/** A clock set back while the app was closed must not leave more time than the timer ever had. */
+export function capTimer(timer, now) {
+  const hasGained = secondsLeft(timer, now) > timer.remainingSec;
+  return hasGained ? runFor(timer, timer.remainingSec, now) : timer;
+}
+
 export function nextToEnd(timers) {
   const running = timers.filter((timer) => timer.state === "running");
   return running.sort((a, b) => a.endsAt - b.endsAt)[0] ?? null;

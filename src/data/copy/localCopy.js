@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand/vanilla";
+import { finishAll } from "../../utils/finishAll.js";
 import { reportFailure } from "../../utils/reportFailure.js";
 import { COPY_PREFIX } from "../records.js";
 import { openListFile } from "./listFile.js";
@@ -55,22 +56,19 @@ export function createLocalCopy(records) {
         store.setState({ lists: next, ...(syncedAt && { syncedAt }) });
         return onDisk(async () => {
           // A whole sync also mends a list that could not be stored earlier.
-          for (const name of syncedAt ? LIST_NAMES : Object.keys(changed)) {
-            await files[name].save(next[name]);
-          }
+          const names = syncedAt ? LIST_NAMES : Object.keys(changed);
+          await finishAll(names.map((name) => files[name].save(next[name])));
           if (syncedAt) await records.write(syncedAtKey, syncedAt);
         });
       },
     };
   }
 
-  /** Removes the stored copies of all other locations, and says whether there were any. */
+  /** Removes the stored copies of all other locations. */
   function keepOnly(locationIds) {
     const isKept = (key) => locationIds.some((id) => key.startsWith(COPY_PREFIX + id));
     return onDisk(async () => {
-      const unwanted = (await records.keysUnder(COPY_PREFIX)).filter((key) => !isKept(key));
-      await records.remove(unwanted);
-      return unwanted.length > 0;
+      await records.remove((await records.keysUnder(COPY_PREFIX)).filter((key) => !isKept(key)));
     });
   }
 

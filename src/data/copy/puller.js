@@ -1,7 +1,11 @@
 import isEqual from "fast-deep-equal";
 import { retentionAt } from "../../domain/retention.js";
 import { indexById } from "../../utils/collections.js";
+import { finishAll } from "../../utils/finishAll.js";
 import { LIST_NAMES, LISTS } from "./lists.js";
+
+// A change to either can change who may be here.
+const touchesAccounts = (names) => names.includes("staff") || names.includes("locations");
 
 /** Keeps the same Map when a page changes nothing, so that no screen draws again. */
 function withPage(items, page) {
@@ -19,10 +23,13 @@ function withoutLapsed({ items, cursor }, { field, least }) {
 }
 
 /** Brings one open copy up to date. `get(path, params)` asks the server about its location. */
-export function createPuller({ copy, get, deviceId, onProgress }) {
+export function createPuller({ copy, get, refreshAccounts, deviceId, onProgress }) {
   let pollCursor;
   // Pages that arrived before the line dropped, so that bad Wi-Fi still gets a large book.
   const unfinished = {};
+  // Each list's items as of `pollCursor`. A restored backup can undo what came later without the
+  // poll ever telling, so a list that has moved on is asked about by its own cursor.
+  const polled = {};
 
   async function fetchWhole(name) {
     const { items } = await get(LISTS[name].path, { deviceId });
@@ -44,30 +51,33 @@ export function createPuller({ copy, get, deviceId, onProgress }) {
   }
 
   /** Screens see a list only once all its pages are in. */
-  async function pullLists(names) {
-    const pulls = names.map(async (name) => {
-      const list = await (LISTS[name].comesWhole ? fetchWhole(name) : fetchPages(name));
-      copy.update({ [name]: list });
-    });
-    // A pull left running could land after a newer one.
-    await Promise.allSettled(pulls);
-    await Promise.all(pulls);
+  async function pullList(name) {
+    const list = await (LISTS[name].comesWhole ? fetchWhole(name) : fetchPages(name));
+    copy.update({ [name]: list });
   }
 
-  /** Asks what changed and pulls that. `onPoll` hears the server's answer first. */
-  async function pullAll(onPoll) {
-    const askedAt = Date.now();
-    const poll = await get("/sync", { updatedSince: pollCursor });
-    // The server's clock was read at some moment between the question and the answer.
-    const nearest = Math.min(Math.max(poll.serverTime, askedAt), Date.now());
-    await onPoll({ changed: poll.changed, clockOffset: poll.serverTime - nearest });
+  /** Waits for every pull, since one left running could land after a newer one. */
+  function pullLists(names) {
+    const pulls = LIST_NAMES.filter((name) => names.includes(name)).map(pullList);
+    return finishAll([...pulls, touchesAccounts(names) && refreshAccounts()]);
+  }
 
-    await pullLists(LIST_NAMES.filter((name) => poll.changed.includes(name)));
-    pollCursor = poll.cursor;
+  /** Pulls what a poll says has changed. */
+  async function catchUp(poll) {
+    const before = Object.fromEntries(LIST_NAMES.map((name) => [name, copy.list(name).items]));
+    const movedOn = LIST_NAMES.filter((name) => before[name] !== polled[name]);
+    await pullLists([...poll.changed, ...movedOn]);
+
     const windows = Object.entries(retentionAt(poll.serverTime));
     const trimmed = windows.map(([name, window]) => [name, withoutLapsed(copy.list(name), window)]);
     copy.update(Object.fromEntries(trimmed), Date.now());
+
+    pollCursor = poll.cursor;
+    for (const name of LIST_NAMES) {
+      const { items, cursor } = copy.list(name);
+      polled[name] = cursor === pollCursor ? items : before[name];
+    }
   }
 
-  return { pullLists, pullAll };
+  return { poll: () => get("/sync", { updatedSince: pollCursor }), catchUp, pullLists };
 }

@@ -1,25 +1,30 @@
+import { Mutex } from "async-mutex";
 import isEqual from "fast-deep-equal";
 import { SECOND } from "../../constants/time.js";
 import { worksAt } from "../../domain/access.js";
+import { finishAll } from "../../utils/finishAll.js";
 import { reportFailure } from "../../utils/reportFailure.js";
+import { createKeptStore } from "../keptStore.js";
 import { ApiError } from "../services.js";
 import { createPins } from "./pins.js";
 import { canUsePin, currentPersonOf, timeUntilLock } from "./selectors.js";
 
 const ACTIVITY_STEP = 5 * SECOND;
+// `provenAt` is when the current person last proved who they are, or used a manager's screen.
+const NOBODY = { people: [], currentId: null, provenAt: 0, wasEjected: false };
 const tokenKey = (userId) => `token.${userId}`;
 
 /** The people signed in on this device, each with a server session of their own. */
 export function createCrew({ records, api, settings }, { secrets, device }) {
-  // `provenAt` is when the current person last proved who they are, or used a manager's screen.
-  const store = records.keptStore("crew", {
-    people: [],
-    currentId: null,
-    provenAt: 0,
-    wasEjected: false,
-  });
-  const pins = createPins({ secrets, device });
   const tokens = new Map();
+  const { store, load, followOtherTabs } = createKeptStore(records, "crew", NOBODY, (state) =>
+    Promise.all(
+      state.people.map(async ({ id }) => tokens.set(id, await secrets.get(tokenKey(id)))),
+    ),
+  );
+  const pins = createPins({ secrets, device });
+  // One arrival or departure at a time, so that the end of an old session cannot undo a new one.
+  const door = new Mutex();
 
   const people = () => store.getState().people;
   const personOf = (id) => people().find((person) => person.id === id);
@@ -40,19 +45,19 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
       people: people().filter((person) => person.id !== id),
       ...(wasCurrent && { currentId: null, wasEjected: ejected }),
     });
-    await Promise.all([secrets.remove(tokenKey(id)), pins.remove(id)]);
+    await Promise.all([secrets.remove(tokenKey(id)), pins.remove(id)]).catch(
+      reportFailure("remove a secret"),
+    );
   }
 
-  async function admit({ token }, chosenLanguage) {
-    const { user, locations, deviceName } = await api.account(token);
+  async function admit(token, { user, locations, deviceName }, chosenLanguage) {
     if (people().some(({ orgId }) => orgId !== user.orgId)) {
       endSession(token);
       throw new ApiError({ code: "other_organization" }, 409);
     }
     const replacedToken = tokens.get(user.id);
-    await secrets.set(tokenKey(user.id), token);
+    await records.withRoom(() => secrets.set(tokenKey(user.id), token));
     tokens.set(user.id, token);
-    if (replacedToken) endSession(replacedToken);
 
     // The first person picks the device's location. Those who join them stay there.
     settings.set({ deviceName, ...(people().length === 0 && { locationId: null }) });
@@ -63,14 +68,17 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
       settings.set({ locationId: locations[0].id });
     const others = people().filter(({ id }) => id !== user.id);
     await store.setState({ people: [...others, person], ...become(user.id) });
+    if (replacedToken) endSession(replacedToken);
     if (language !== user.language)
       api.saveLanguage(language).catch(reportFailure("save the language"));
     return { isNew: !known };
   }
 
-  async function refreshPerson(id, token) {
+  async function refreshPerson({ id }) {
+    const token = tokens.get(id);
     try {
       const { user, locations } = await api.account(token);
+      if (tokens.get(id) !== token) return;
       await amend(id, { ...user, locations, language: personOf(id)?.language ?? user.language });
     } catch (error) {
       if (error.code !== "signed_out") throw error;
@@ -79,6 +87,7 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
 
   return {
     store,
+    followOtherTabs,
     currentToken: () => tokens.get(store.getState().currentId) ?? null,
 
     /** Of someone who works at the location: the current person, if they do. */
@@ -90,43 +99,44 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
     },
 
     async load() {
-      await store.persist.rehydrate();
-      for (const { id } of people()) {
-        const token = await secrets.get(tokenKey(id));
-        if (token) tokens.set(id, token);
-        else await forget(id);
-      }
+      await load();
+      for (const { id } of people()) if (!tokens.get(id)) await forget(id);
     },
 
     /** With a `code`, the password is a new one. */
     async signIn(credentials, chosenLanguage) {
       const enter = credentials.code ? api.redeemCode : api.signIn;
-      return admit(
-        await enter({ ...credentials, deviceId: settings.get().deviceId }),
-        chosenLanguage,
-      );
+      const { token } = await enter({ ...credentials, deviceId: settings.get().deviceId });
+      const account = await api.account(token);
+      return door.runExclusive(() => admit(token, account, chosenLanguage));
     },
 
     async signOut() {
       const { currentId } = store.getState();
       const token = tokens.get(currentId);
-      await forget(currentId);
-      await endSession(token);
+      await door.runExclusive(() => forget(currentId));
+      if (token) await endSession(token);
     },
 
-    async onSessionEnded(token) {
-      const [id] = [...tokens].find(([, held]) => held === token) ?? [];
-      if (id) await forget(id, { ejected: true });
-    },
+    onSessionEnded: (token) =>
+      door.runExclusive(async () => {
+        const person = people().find(({ id }) => tokens.get(id) === token);
+        if (!person) return;
+        const stored = await secrets.get(tokenKey(person.id));
+        const wasRenewedInAnotherTab = stored && stored !== token;
+        await (wasRenewedInAnotherTab
+          ? store.persist.rehydrate()
+          : forget(person.id, { ejected: true }));
+      }),
 
     /** Learns of changed roles and locations, and drops anyone whose session has ended. */
-    refresh: () => Promise.all([...tokens].map(([id, token]) => refreshPerson(id, token))),
+    refresh: () => finishAll(people().map(refreshPerson)),
 
     async switchWithPin(id, pin) {
-      if (!canUsePin(personOf(id))) return false;
+      if (!personOf(id) || !canUsePin(personOf(id))) return false;
       // Counted before it is checked, so that killing the app gains no tries.
       await amend(id, { wrongPins: personOf(id).wrongPins + 1 });
-      if (!(await pins.matches(id, pin))) return false;
+      if (!(await pins.matches(id, pin)) || !personOf(id)) return false;
       amend(id, { wrongPins: 0 });
       store.setState(become(id));
       return true;
@@ -134,13 +144,20 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
 
     async setPin(pin) {
       const { currentId } = store.getState();
-      await (pin ? pins.save(currentId, pin) : pins.remove(currentId));
+      await (pin ? records.withRoom(() => pins.save(currentId, pin)) : pins.remove(currentId));
       await amend(currentId, { hasPin: Boolean(pin), wrongPins: 0 });
     },
 
     setLanguage(language) {
       amend(store.getState().currentId, { language });
       api.saveLanguage(language).catch(reportFailure("save the language"));
+    },
+
+    /** Once locked, setting the clock back to when the manager was here must not unlock. */
+    latchLock() {
+      const state = store.getState();
+      const isLocked = timeUntilLock(state, settings.get(), Date.now()) === 0;
+      if (isLocked && state.provenAt !== 0) store.setState({ provenAt: 0 });
     },
 
     noteActivity() {

@@ -1,10 +1,13 @@
+import { clockSkew } from "../clock.js";
+
 /** What a cook does. Each shows at once and joins the outbox, with or without a connection. */
 export function createCookActions({ outbox, sync, crew, settings, device }) {
   /** `after` is the time of the state that the cook saw, which their action must follow. */
   async function queue(kind, locationId, fields, after) {
-    const at = Math.max(Date.now() + settings.get().clockOffset, (after ?? 0) + 1);
+    const clock = { time: Date.now(), skew: clockSkew() };
+    const at = Math.max(clock.time + settings.get().clockOffset, (after ?? 0) + 1);
     const authorId = crew.store.getState().currentId;
-    await outbox.add({ id: device.newId(), kind, locationId, authorId, at, ...fields });
+    await outbox.add({ id: device.newId(), kind, locationId, authorId, at, clock, ...fields });
     sync.run([]);
     return at;
   }

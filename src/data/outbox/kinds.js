@@ -2,12 +2,14 @@ import { applyMark, batchFromPrint } from "../../domain/batches.js";
 import { applyTick } from "../../domain/prep.js";
 
 /**
- * The writes that can wait for a connection. Each names the list that it changes, gives its
- * `request`, and can `layOver` a Map of that list's items until the server has it.
+ * The writes that can wait for a connection. Each names the list that it changes and the field
+ * that it `needs`, gives its `request`, and can `layOver` a Map of that list's items until the
+ * server has it.
  */
 export const WRITE_KINDS = {
   tick: {
     list: "prep",
+    needs: "prepItemId",
     request: ({ id, authorId, at, prepItemId, done }) => [
       `/prep-items/${prepItemId}/ticks`,
       { id, authorId, at, done },
@@ -20,6 +22,7 @@ export const WRITE_KINDS = {
 
   print: {
     list: "batches",
+    needs: "print",
     request: ({ id, locationId, authorId, at, print }) => [
       "/printlog",
       { ...print, id, locationId, printedBy: authorId, printedAt: at },
@@ -33,6 +36,7 @@ export const WRITE_KINDS = {
 
   mark: {
     list: "batches",
+    needs: "batch",
     request: ({ id, authorId, at, batch, status }) => [
       `/batches/${batch.id}/marks`,
       { id, authorId, at, status },
@@ -45,6 +49,7 @@ export const WRITE_KINDS = {
 
   acknowledgement: {
     list: "updates",
+    needs: "updateIds",
     request: ({ locationId, deviceId, authorId, at, updateIds }) => [
       "/acknowledgements",
       { locationId, deviceId, authorId, at, updateIds },
@@ -52,6 +57,9 @@ export const WRITE_KINDS = {
     layOver: (items, { updateIds }) => updateIds.forEach((id) => items.delete(id)),
   },
 };
+
+/** False for a stored entry that is damaged, or of a kind that only a later release knows. */
+export const isUsable = (entry) => Boolean(entry?.id && entry[WRITE_KINDS[entry.kind]?.needs]);
 
 /** A list as a cook should see it: the copy, with this device's waiting writes on top. */
 export function withWaitingWrites(name, items, entries, locationId) {
