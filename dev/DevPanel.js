@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: 0,
     top: "45%",
-    width: 14,
+    width: 11,
     height: 64,
     borderTopRightRadius: 8,
     borderBottomRightRadius: 8,

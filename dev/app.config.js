@@ -1,6 +1,6 @@
 import production from "../app.config.js";
 
-const { name, slug, scheme, version, web } = production;
+const { name, slug, scheme, version, web, experiments } = production;
 
 export default {
   name,
@@ -8,5 +8,6 @@ export default {
   scheme,
   version,
   platforms: ["web", "ios", "android"],
+  experiments,
   web: { ...web, favicon: `../${web.favicon}` },
 };

@@ -18,6 +18,7 @@
       body {
         overflow: hidden;
         overscroll-behavior: none;
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
-import { MD3LightTheme, useTheme } from "react-native-paper";
+import { DefaultTheme, useTheme } from "react-native-paper";
 
 const TABLET_MIN_SIDE = 600;
 
 export const FONTS = { regular: "Inter_400Regular", bold: "Inter_700Bold" };
 
 const colors = {
-  ...MD3LightTheme.colors,
+  ...DefaultTheme.colors,
   primary: "#1864AB",
   onPrimary: "#FFFFFF",
   primaryContainer: "#D0EBFF",
@@ -48,8 +48,8 @@ const TABLET = {
 };
 
 const THEMES = {
-  phone: { ...MD3LightTheme, colors, isTablet: false, sizes: PHONE },
-  tablet: { ...MD3LightTheme, colors, isTablet: true, sizes: TABLET },
+  phone: { ...DefaultTheme, colors, isTablet: false, sizes: PHONE },
+  tablet: { ...DefaultTheme, colors, isTablet: true, sizes: TABLET },
 };
 
 /** The screen decides, not the window's height, which a keyboard takes from. */

@@ -16,6 +16,7 @@
       body {
         overflow: hidden;
         overscroll-behavior: none;
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;

@@ -26,10 +26,10 @@ export const ALLERGEN_HUE = { line: "#FF8787", fill: "#FFE3E6", strong: "#FFA8A8
 // The day-dot colours of US kitchens, from Sunday.
 export const WEEKDAY_COLORS = [
   "#212529",
-  "#1C7ED6",
-  "#FAB005",
+  "#1864AB",
+  "#FFD43B",
   "#C92A2A",
   "#7B4A21",
-  "#2F9E44",
-  "#F76707",
+  "#237A35",
+  "#FF922B",
 ];

@@ -20,7 +20,7 @@ export function createOverlays() {
           store.setState({ stack: stack().filter((overlay) => overlay.key !== key) });
           resolve(result);
         }
-        store.setState({ stack: [...stack(), { key, Component, props, close }] });
+        store.setState({ stack: [...stack(), { key, Component, props, close }], toast: null });
       });
     },
 

@@ -78,7 +78,12 @@ export default function TabBar({ state, navigation }) {
 }
 
 const useStyles = themedStyles(({ colors, sizes }) => ({
-  bar: { flexDirection: "row", backgroundColor: colors.surface },
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
   tab: {
     flex: 1,
     alignItems: "center",

@@ -29,7 +29,7 @@ export function toggled(items, item) {
 export function slotOf(text, slots) {
   let hash = 0;
   for (let index = 0; index < text.length; index += 1) {
-    hash = (hash * 31 + text.charCodeAt(index)) % 1_000_003;
+    hash = (hash * 371 + text.charCodeAt(index)) % 1_000_003;
   }
   return hash % slots;
 }

@@ -11,6 +11,7 @@ const KINDS = {
   outlined: ["primary", "background", "primary"],
   tonal: ["primary", "primaryContainer"],
   text: ["primary"],
+  white: ["primary", "background"],
   danger: ["onPrimary", "error"],
   ink: ["onPrimary", "ink"],
   onAlarm: ["error", "background"],

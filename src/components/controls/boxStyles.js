@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { FONTS, themedStyles } from "../../theme.js";
 
 /** The box that every kind of input shares. `ink` is the label sheet's black on white. */
@@ -19,7 +20,12 @@ export const useBoxStyles = themedStyles(({ colors, sizes }) => ({
   line: { flexDirection: "row", alignItems: "center" },
   inset: { paddingHorizontal: sizes.gap + 4 },
   typed: { fontFamily: FONTS.regular, fontSize: sizes.text.body, color: colors.onSurface },
-  lines: { minHeight: sizes.target * 3.5, paddingVertical: sizes.gap, textAlignVertical: "top" },
+  lines: {
+    minHeight: sizes.target * 3.5,
+    paddingVertical: sizes.gap,
+    textAlignVertical: "top",
+    ...Platform.select({ web: { fieldSizing: "content" } }),
+  },
   beforeButton: { paddingRight: sizes.target },
   rest: { flex: 1, minWidth: 0 },
   number: { alignSelf: "stretch", textAlign: "center", fontFamily: FONTS.bold },

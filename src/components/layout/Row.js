@@ -13,6 +13,8 @@ export default function Row({
   detail,
   end,
   flush,
+  size,
+  style,
   onPress,
   children,
   ...props
@@ -21,10 +23,16 @@ export default function Row({
   const { colors } = useTheme();
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame style={[styles.row, flush && styles.flush]} {...(onPress && { onPress })} {...props}>
+    <Frame
+      style={[styles.row, flush && styles.flush, style]}
+      {...(onPress && { onPress })}
+      {...props}
+    >
       {icon ? <Icon name={icon} color={colors.primary} /> : start}
       <View style={styles.words}>
-        <Text bold>{title}</Text>
+        <Text bold size={size}>
+          {title}
+        </Text>
         {Boolean(detail) && (
           <Text size="caption" tone="muted">
             {detail}

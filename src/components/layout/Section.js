@@ -17,7 +17,7 @@ export default function Section({ title, actions, children, ...props }) {
   );
 }
 
-const useStyles = themedStyles(({ sizes, isTablet }) => ({
-  heading: { minHeight: isTablet ? sizes.target : 32 },
+const useStyles = themedStyles(({ sizes }) => ({
+  heading: { minHeight: sizes.target, alignContent: "center" },
   title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -96,6 +96,6 @@ const useStyles = themedStyles(({ colors, sizes, isTablet }) => {
     title: { flex: 1 },
     scroller: { flexGrow: 0 },
     padded: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter, gap: sizes.gap + 4 },
-    footer: { justifyContent: "flex-end", padding: sizes.gutter, paddingTop: sizes.gap / 2 },
+    footer: { justifyContent: "flex-end", padding: sizes.gutter, paddingTop: sizes.gap },
   };
 });

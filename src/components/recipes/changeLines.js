@@ -22,7 +22,7 @@ const WORDINGS = {
 
   shelfLife: ({ from, to }, { t, shelfLife }) => ({
     kind: "warning",
-    text: fromTo(t("fields.shelfLifeDays"), shelfLife(from), shelfLife(to)),
+    text: fromTo(`${t("fields.shelfLifeDays")}:`, shelfLife(from), shelfLife(to)),
   }),
 
   active: ({ to }, { t }) => ({

@@ -46,7 +46,14 @@ export default function Note({
           </Text>
         )}
       </View>
-      {Boolean(action) && <Button title={action} onPress={onAction} style={styles.action} />}
+      {Boolean(action) && (
+        <Button
+          kind={strip ? "white" : "filled"}
+          title={action}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

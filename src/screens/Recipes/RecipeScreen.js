@@ -24,8 +24,7 @@ function SpecSheet({ recipe, book, prepItemId }) {
 
   return (
     <>
-      <Page testID="spec-sheet">
-        <RecipeAlerts {...{ recipe, prepItem, scale }} />
+      <Page testID="spec-sheet" strips={<RecipeAlerts {...{ recipe, prepItem, scale }} />}>
         <RecipeFacts {...{ recipe, scale }} rollUp={book.allergensOf(recipe)} />
         <RecipeMethod {...{ recipe, book, scale }} />
       </Page>

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from "react";
+import { useTheme } from "react-native-paper";
 import HeaderButton from "../../components/layout/HeaderButton.js";
 import Screen from "../../components/layout/Screen.js";
 import EmptyState from "../../components/status/EmptyState.js";
@@ -14,6 +15,7 @@ import ShelfFilter from "./browser/ShelfFilter.js";
 
 export default function RecipesScreen({ navigation }) {
   const { t, allergenList } = useWords();
+  const { isTablet } = useTheme();
   const overlays = useOverlays();
   const book = useBook();
   const hasArrived = useHasArrived("recipes");
@@ -51,7 +53,14 @@ export default function RecipesScreen({ navigation }) {
   return (
     <Screen
       search={{ label: t("browser.search"), value: query, onChange: setQuery }}
-      actions={<HeaderButton icon="no-food" label={t("browser.avoid")} onPress={chooseAvoided} />}
+      actions={
+        <HeaderButton
+          icon="filter-list"
+          label={t("browser.avoid")}
+          text={isTablet && t("fields.allergens")}
+          onPress={chooseAvoided}
+        />
+      }
     >
       {!hasArrived && <FirstSync />}
       {hasArrived && book.recipes.size === 0 && (

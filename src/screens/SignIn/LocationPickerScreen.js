@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Button from "../../components/controls/Button.js";
+import { useCardStyles } from "../../components/layout/Card.js";
 import Page from "../../components/layout/Page.js";
 import Screen from "../../components/layout/Screen.js";
-import Stack from "../../components/layout/Stack.js";
 import LocationRow from "../../components/LocationRow.js";
 import { useKitchen } from "../../context/ServicesContext.js";
 import { useLocation, usePerson } from "../../hooks/useCrew.js";
@@ -10,6 +10,7 @@ import { useLocation, usePerson } from "../../hooks/useCrew.js";
 export default function LocationPickerScreen({ navigation }) {
   const { t } = useTranslation();
   const { settings, crew } = useKitchen();
+  const { card } = useCardStyles();
   const locations = usePerson()?.locations ?? [];
   const activeId = useLocation()?.id;
   const choose = (id) => (id === activeId ? navigation.goBack() : settings.set({ locationId: id }));
@@ -17,16 +18,16 @@ export default function LocationPickerScreen({ navigation }) {
   return (
     <Screen title={t("locations.choose")}>
       <Page narrow>
-        <Stack gap="none">
-          {locations.map((location) => (
-            <LocationRow
-              key={location.id}
-              location={location}
-              detail={location.id === activeId && t("locations.current")}
-              onPress={() => choose(location.id)}
-            />
-          ))}
-        </Stack>
+        {locations.map((location) => (
+          <LocationRow
+            key={location.id}
+            location={location}
+            detail={location.id === activeId && t("locations.current")}
+            size="title"
+            style={card}
+            onPress={() => choose(location.id)}
+          />
+        ))}
         {!activeId && <Button kind="text" title={t("settings.signOut")} onPress={crew.signOut} />}
       </Page>
     </Screen>

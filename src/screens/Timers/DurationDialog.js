@@ -1,22 +1,26 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
 import Button from "../../components/controls/Button.js";
-import ChoiceField from "../../components/controls/ChoiceField.js";
+import Pill from "../../components/controls/Pill.js";
 import StepperField from "../../components/controls/StepperField.js";
 import TextField from "../../components/controls/TextField.js";
+import Grid from "../../components/layout/Grid.js";
 import Stack from "../../components/layout/Stack.js";
 import Sheet from "../../components/overlays/Sheet.js";
+import Text from "../../components/Text.js";
 import { LIMITS } from "../../constants/limits.js";
 import { countdownText } from "../../domain/timers.js";
 import { wholeNumberIn } from "../../utils/numbers.js";
 
-const PRESET_MINUTES = [1, 2, 3, 5, 10, 15, 20, 30, 45, 60];
+const PRESET_MINUTES = [1, 2, 3, 4, 5, 8, 10, 15, 20, 30, 45, 60];
 const USUAL_SECONDS = 300;
 
 /** Closes with `{seconds, name}`. It opens on `lastSeconds`, the time last used, if there is one. */
 export default function DurationDialog({ title, action, lastSeconds, asksName, onClose }) {
   const { t } = useTranslation();
+  const { isTablet } = useTheme();
   const [name, setName] = useState("");
   const [minutesText, setMinutesText] = useState(
     String(Math.floor((lastSeconds ?? USUAL_SECONDS) / 60)),
@@ -51,15 +55,19 @@ export default function DurationDialog({ title, action, lastSeconds, asksName, o
           onChangeText={setName}
         />
       )}
-      <ChoiceField
-        hint={lastSeconds && t("timers.lastUsed", { time: countdownText(lastSeconds) })}
-        options={PRESET_MINUTES.map((value) => ({
-          value,
-          title: t("timers.preset", { minutes: value }),
-        }))}
-        value={seconds / 60}
-        onChange={choosePreset}
-      />
+      {lastSeconds && (
+        <Text tone="muted">{t("timers.lastUsed", { time: countdownText(lastSeconds) })}</Text>
+      )}
+      <Grid columns={isTablet ? 4 : 3}>
+        {PRESET_MINUTES.map((preset) => (
+          <Pill
+            key={preset}
+            title={t("timers.preset", { minutes: preset })}
+            selected={seconds === preset * 60}
+            onPress={() => choosePreset(preset)}
+          />
+        ))}
+      </Grid>
       <Stack style={styles.pair}>
         <StepperField
           label={t("timers.minutes")}

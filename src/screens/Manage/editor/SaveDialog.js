@@ -15,12 +15,12 @@ import AllergenField from "../forms/AllergenField.js";
 import AllergenHints from "../forms/AllergenHints.js";
 
 /** The last look before a save: what changes, what must be confirmed, and who is told. */
-export default function SaveDialog({ base, content, catalog, onClose }) {
+export default function SaveDialog({ base, content, catalog, earlier, onClose }) {
   const { t } = useTranslation();
   const [allergens, setAllergens] = useState(content.allergens);
   const [spanishConfirmed, setSpanishConfirmed] = useState(false);
-  const [changeNote, setChangeNote] = useState("");
-  const [notify, setNotify] = useState(false);
+  const [changeNote, setChangeNote] = useState(earlier.changeNote);
+  const [notify, setNotify] = useState(earlier.notify);
 
   const draft = { ...base, ...content, allergens, allergensStale: false };
   const changes = base.version > 0 ? changesWithin(catalog.recipes, base, draft) : [];

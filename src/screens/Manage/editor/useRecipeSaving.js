@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useAsk } from "../../../components/overlays/QuestionDialog.js";
 import ChangeList from "../../../components/recipes/ChangeList.js";
 import { useKitchen, useOverlays } from "../../../context/ServicesContext.js";
@@ -15,6 +16,7 @@ export function useRecipeSaving(base, catalog) {
   const overlays = useOverlays();
   const ask = useAsk();
   const refresh = useRefresh();
+  const [earlier, setEarlier] = useState({ changeNote: "", notify: false });
 
   async function settleStale(current, form) {
     const choice = await ask({
@@ -62,8 +64,9 @@ export function useRecipeSaving(base, catalog) {
   }
 
   return async function save(content, form) {
-    const answers = await overlays.open(SaveDialog, { base, content, catalog });
+    const answers = await overlays.open(SaveDialog, { base, content, catalog, earlier });
     if (!answers) return {};
+    setEarlier(answers);
     form.setValue("allergens", answers.allergens);
     return send({ ...content, ...answers, version: base.version }, form);
   };

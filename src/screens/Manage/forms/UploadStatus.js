@@ -3,7 +3,6 @@ import Button from "../../../components/controls/Button.js";
 import Stack from "../../../components/layout/Stack.js";
 import ErrorNote from "../../../components/status/ErrorNote.js";
 import Progress from "../../../components/status/Progress.js";
-import Text from "../../../components/Text.js";
 
 export default function UploadStatus({ upload: { progress, error, cancel }, working }) {
   const { t } = useTranslation();
@@ -14,11 +13,8 @@ export default function UploadStatus({ upload: { progress, error, cancel }, work
     : t("upload.sending", { percent: Math.round(progress * 100) });
   return (
     <Stack row gap="wide">
-      <Stack grow gap="tight">
-        <Text bold size="caption">
-          {label}
-        </Text>
-        <Progress key={isSent} label={label} value={isSent ? undefined : progress} />
+      <Stack grow>
+        <Progress label={label} value={isSent ? undefined : progress} />
       </Stack>
       <Button kind="outlined" title={t("common.cancel")} onPress={cancel} />
     </Stack>

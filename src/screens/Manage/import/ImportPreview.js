@@ -6,7 +6,6 @@ import Footer from "../../../components/layout/Footer.js";
 import Stack from "../../../components/layout/Stack.js";
 import ErrorNote from "../../../components/status/ErrorNote.js";
 import Progress from "../../../components/status/Progress.js";
-import Text from "../../../components/Text.js";
 import { useKitchen } from "../../../context/ServicesContext.js";
 import { useRefresh } from "../../../hooks/useServerData.js";
 import { useTask } from "../../../hooks/useTask.js";
@@ -53,7 +52,6 @@ export default function ImportPreview({ first, onEnd }) {
     const label = commit.isBusy ? t("import.saving", { count }) : t("import.reading");
     return (
       <Stack padded>
-        <Text bold>{label}</Text>
         <Progress label={label} />
       </Stack>
     );

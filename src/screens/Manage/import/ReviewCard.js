@@ -4,7 +4,6 @@ import ChoiceField from "../../../components/controls/ChoiceField.js";
 import Card from "../../../components/layout/Card.js";
 import Footer from "../../../components/layout/Footer.js";
 import Page from "../../../components/layout/Page.js";
-import Stack from "../../../components/layout/Stack.js";
 import ErrorNote from "../../../components/status/ErrorNote.js";
 import Progress from "../../../components/status/Progress.js";
 import Text from "../../../components/Text.js";
@@ -59,12 +58,7 @@ export default function ReviewCard({ recipe, recipes, place, total, onNext }) {
   return (
     <>
       <Page narrow>
-        <Stack gap="tight">
-          <Text size="caption" tone="muted">
-            {progress}
-          </Text>
-          <Progress label={progress} value={(place - 1) / total} />
-        </Stack>
+        <Progress label={progress} value={(place - 1) / total} />
         <Card>
           <Text role="heading" aria-level={2} size="title">
             {recipe.name}

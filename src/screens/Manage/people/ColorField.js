@@ -14,6 +14,14 @@ export default function ColorField({ value, shown, error, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [wheelStart, setWheelStart] = useState(null);
+  // The wheel reports a rounded colour as it opens, which must not replace a brand's exact one.
+  const [wasTouched, setWasTouched] = useState(false);
+
+  function toggleWheel() {
+    setWasTouched(false);
+    setWheelStart(wheelStart ? null : shown);
+  }
+
   return (
     <>
       <TextField
@@ -38,7 +46,7 @@ export default function ColorField({ value, shown, error, onChange }) {
         <IconButton
           icon="palette"
           label={t("locations.wheel")}
-          onPress={() => setWheelStart(wheelStart ? null : shown)}
+          onPress={toggleWheel}
           style={styles.swatch}
         />
       </Stack>
@@ -49,7 +57,8 @@ export default function ColorField({ value, shown, error, onChange }) {
             swatches={false}
             thumbSize={40}
             sliderSize={40}
-            onColorChangeComplete={(color) => onChange(color.toUpperCase())}
+            onInteractionStart={() => setWasTouched(true)}
+            onColorChangeComplete={(color) => wasTouched && onChange(color.toUpperCase())}
           />
         </View>
       )}

@@ -18,7 +18,7 @@ export function fitFrame(frame, room) {
 }
 
 export function openingFrame(room) {
-  return { x: room.width * 0.2, y: MARGIN, width: 600, height: room.height * 0.8 };
+  return { x: room.width * 0.22, y: MARGIN, width: 640, height: room.height * 0.82 };
 }
 
 export function fontSizeAt(width) {

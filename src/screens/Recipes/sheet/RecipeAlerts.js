@@ -7,7 +7,7 @@ import { useList } from "../../../hooks/useCopy.js";
 import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 import UpdatesDialog from "../../Updates/UpdatesDialog.js";
-import ScaledNote from "./ScaledNote.js";
+import { factorLabel } from "./useScale.js";
 
 /** What a cook must know before reading on. */
 export default function RecipeAlerts({ recipe, prepItem, scale }) {
@@ -23,6 +23,7 @@ export default function RecipeAlerts({ recipe, prepItem, scale }) {
     <>
       {(hasUpdate || isFlagged) && (
         <Note
+          strip
           kind={isFlagged ? "danger" : "warning"}
           icon="notifications-active"
           title={isFlagged ? dotted(t("recipe.allergensChanged"), changedOn) : t("recipe.changed")}
@@ -32,6 +33,7 @@ export default function RecipeAlerts({ recipe, prepItem, scale }) {
       )}
       {prepItem && (
         <Note
+          strip
           kind={isDone ? "good" : "info"}
           icon="checklist"
           title={dotted(t("prep.title"), prepItem.targetQty, isDone && t("common.done"))}
@@ -40,7 +42,16 @@ export default function RecipeAlerts({ recipe, prepItem, scale }) {
           onAction={() => actions.tick(prepItem, true)}
         />
       )}
-      <ScaledNote scale={scale} />
+      {scale.factor !== 1 && (
+        <Note
+          strip
+          icon="scale"
+          title={t("scale.scaled", { factor: factorLabel(scale.factor) })}
+          text={t("scale.oneBatch")}
+          action={t("scale.reset")}
+          onAction={() => scale.setFactor(1)}
+        />
+      )}
     </>
   );
 }
