@@ -1,0 +1,185 @@
+import { HOUR, MINUTE } from "../src/constants/time.js";
+import { dotsOf, printLogOf } from "./support/samples.js";
+import { expect, test } from "./support/test.js";
+
+test("the Spanish card resizes by touch between 300 and 900, and its text scales", async ({
+  group,
+  open,
+}) => {
+  const ingredients = [{ qty: 1, unit: "cup", item: "Oil", itemEs: "Aceite" }];
+  await group.addRecipe("Aioli", { ingredients, procedureEn: "Blend.", procedureEs: "Licúa." });
+  const tablet = await open(group.admin);
+  await tablet.openRecipe("Aioli");
+  await tablet.tap("Scale 1×");
+  await tablet.tap("2×", "radio");
+  await tablet.tap("Spanish");
+  await tablet.sees("2 tazas Aceite");
+
+  const [card, corner] = [tablet.part("spanish-card"), tablet.part("spanish-card-corner")];
+  await tablet.drag(corner, 305, 40);
+  await expect(card).toHaveCSS("width", "900px");
+  await expect(tablet.text("Licúa.")).toHaveCSS("font-size", "38px");
+  await tablet.drag(corner, -900);
+  await expect(card).toHaveCSS("width", "300px");
+  await expect(tablet.text("Licúa.")).toHaveCSS("font-size", "16px");
+});
+
+test("a sheet scales to a yield or to what is on hand, and switches to metric", async ({
+  group,
+  open,
+}) => {
+  await group.addRecipe("Dough", {
+    yieldText: "4.5 qt",
+    ingredients: [{ qty: 2, unit: "lb", item: "Flour" }],
+  });
+  const tablet = await open(group.admin);
+  await tablet.openRecipe("Dough");
+  await tablet.tap("Scale 1×");
+  await tablet.tap("Yield", "tab");
+  await tablet.fill({ "How much to make": "9 lb" });
+  await tablet.tap("Scale");
+  await tablet.sees("Type one amount in a unit that matches, such as 4.5 qt.");
+  await tablet.fill({ "How much to make": "9 qt" });
+  await tablet.tap("Scale to 2×");
+  await tablet.sees("9 qt", "4 lb");
+
+  await tablet.tap("Scale 2×");
+  await tablet.tap("I have", "tab");
+  await tablet.fill({ "How much you have": "1 lb" });
+  await tablet.tap("Scale to ½×");
+  await tablet.tap("Metric");
+  await tablet.sees(/^45\d g$/);
+});
+
+test("a custom label prints once on a double tap, as previewed, and is offered again", async ({
+  group,
+  open,
+}) => {
+  const tablet = await open(await group.addPerson("Luis González"), { time: "2027-01-10T09:00" });
+  await tablet.tap(/^Custom Label/);
+  await tablet.tap("Print 1 label");
+  await expect(tablet.text("This is needed.")).toHaveCount(2);
+  await tablet.fill({ Item: "Limes ^XZ ~\\", "Shelf life, days": "2", Quantity: "3" });
+  await expect(tablet.role("button", "Next day")).toBeDisabled();
+  await tablet.tap("Previous day");
+  await tablet
+    .role("button", "Print 3 labels")
+    .evaluate((button) => [button.click(), button.click()]);
+
+  await expect
+    .poll(() => printLogOf(group))
+    .toMatchObject([{ itemText: "Limes ^XZ ~\\", qty: 3, killDay: "MONDAY" }]);
+  await tablet.tap("Dev panel");
+  const label = {
+    item: "Limes ^XZ ~\\",
+    chef: "Luis González",
+    prepDate: "2027-01-09",
+    expiresOn: "2027-01-11",
+    location: "Alder",
+  };
+  await expect(tablet.part("printed-job")).toHaveText(["Copies: 3"]);
+  await expect(tablet.part("printed-job").locator("path")).toHaveAttribute("d", dotsOf(label));
+  await tablet.tap("Close");
+  await tablet.tap(/^Custom Label/);
+  await tablet.tap(label.item);
+  await expect(tablet.role("textbox", "Shelf life, days")).toHaveValue("2");
+});
+
+test("a sheet left open overnight prints the new date, and a wrong clock is named", async ({
+  group,
+  open,
+}) => {
+  await group.addRecipe("Aioli", { shelfLifeDays: 1 });
+  const tablet = await open(group.admin, {
+    time: "2026-03-07T23:30-05:00",
+    timezoneId: "America/New_York",
+  });
+  await tablet.openRecipe("Aioli");
+  await tablet.tap("Print Label");
+  await tablet.sees("03/08/26", "SUNDAY", "This device's clock is wrong");
+  await tablet.pass(HOUR);
+  await tablet.tap("Print 1 label");
+  await expect
+    .poll(() => printLogOf(group))
+    .toMatchObject([{ prepDate: "2026-03-08", killDay: "MONDAY" }]);
+});
+
+test("printer settings name a fault, and a test label is not logged", async ({ group, open }) => {
+  const tablet = await open(group.admin);
+  await tablet.setPrinter("Out of labels");
+  await tablet.tap("Settings");
+  await tablet.tap(/^Printer Settings/);
+  await tablet.fill({ "Printer address": "http://printer" });
+  await tablet.tap("Check status");
+  await tablet.sees("Type the printer's address alone, such as 192.168.1.50.");
+  await tablet.fill({ "Printer address": "printer.test" });
+  await tablet.tap("Check status");
+  await tablet.sees("Printer not reachable", "It is out of labels.");
+
+  await tablet.setPrinter("Accept");
+  await tablet.tap("300 dpi", "radio");
+  await tablet.tap("Test label");
+  await tablet.sees("Printer ready");
+  await tablet.tap("Save");
+  await tablet.sees("printer.test · 2 × 1 in");
+  await tablet.tap("Dev panel");
+  await expect(tablet.part("label-dots")).toHaveAttribute("viewBox", "0 0 600 300");
+  expect((await tablet.storedKeys()).filter((key) => key.includes("outbox"))).toEqual([]);
+  expect(await printLogOf(group)).toEqual([]);
+});
+
+test("timers pause, extend, restart and come back from a stray Clear", async ({ group, open }) => {
+  const tablet = await open(group.admin, { time: Date.now() });
+  const digits = tablet.role("timer");
+  await tablet.tap("Timers", "tab");
+  await tablet.startTimer("Rice", 20);
+  await tablet.pass(5 * MINUTE);
+  await tablet.tap("Pause");
+  await tablet.pass(HOUR);
+  await tablet.tap("+1");
+  await tablet.tap("Resume");
+  await expect(digits).toHaveText("16:00");
+  await tablet.tap("+ min");
+  await tablet.tap("45 min", "radio");
+  await tablet.tap("Add 45:00");
+  await expect(digits).toHaveText("1:01:00");
+  await tablet.tap("Restart");
+  await tablet.tap("Clear");
+  await tablet.tap("Undo");
+  await expect(digits).toHaveText("20:00");
+});
+
+test("the banner stays above sheets and sign-out, and blocked sound asks for a tap", async ({
+  group,
+  open,
+}) => {
+  const tablet = await open(group.admin, { time: Date.now() });
+  await tablet.tap("Timers", "tab");
+  await tablet.startTimer("Eggs", 1);
+  await tablet.startTimer("Rice", 8);
+  await tablet.tap("Home", "tab");
+  await tablet.tap("Settings");
+  await tablet.tap("Test alarm");
+  await tablet.expectAlarm(true);
+  await tablet.tap("Stop");
+  await tablet.expectAlarm(false);
+  await tablet.pass(MINUTE);
+  await tablet.sees("Eggs is done");
+  await tablet.tap("Clear");
+  await tablet.tap("Sign out");
+  await tablet.role("dialog", "Sign out?").getByRole("button", { name: "Sign out" }).click();
+  await tablet.sees("Next timer: 07:00");
+
+  await tablet.kill();
+  await tablet.pass(20 * MINUTE);
+  // A test's own calls count as gestures, so the browser's rule is put back by hand.
+  await tablet.context.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = () => Promise.reject(new DOMException("", "NotAllowedError"));
+    addEventListener("pointerdown", () => (HTMLMediaElement.prototype.play = play));
+  });
+  await tablet.launch();
+  await tablet.sees("Rice is done", "Timers can't ring until you tap the screen.");
+  await tablet.tap("Turn sound on");
+  await tablet.expectAlarm(true);
+});
