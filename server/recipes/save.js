@@ -8,7 +8,9 @@ import { contentOf, fileIdsOf, hasSameContent } from "../../src/domain/recipes.j
 import { indexById } from "../../src/utils/collections.js";
 import { releaseFiles } from "../files/records.js";
 import { assertFilesExist, assertLinksHold } from "./checks.js";
+import { catchUpKitchens, withLastAnswers } from "./history.js";
 import { findFamily, storeRecipes } from "./records.js";
+import { isWithdrawal } from "./updates.js";
 
 function nextVersion({ orgId, now }, draft, before) {
   const pdfMoved = draft.pdfFileId !== (before?.pdfFileId ?? null);
@@ -46,7 +48,8 @@ async function notifyKitchens({ db, orgId, revision, now, announce }, news, note
       recipeId: recipe.id,
       version: recipe.version,
       note,
-      changes,
+      // What no kitchen had cannot be taken from one, and must not show as if it were.
+      changes: before?.active ? changes : changes.filter((entry) => !isWithdrawal(entry)),
       locationIds: locations
         .map(({ id }) => id)
         .filter((id) => reaches(recipe, id) || (before?.active && reaches(before, id))),
@@ -77,7 +80,9 @@ export async function saveRecipes(change, drafts, { note = "", notify = false } 
   await releaseFiles(change, replaced.flatMap(fileIdsOf));
   if (saved.length > 0) announce("recipes");
 
-  const allergenChanges = allergenChangesBetween(before, after);
+  await catchUpKitchens(change, before, saved);
+  const known = await withLastAnswers(db, before, saved);
+  const allergenChanges = allergenChangesBetween(known, after);
   if (allergenChanges.size > 0) {
     const flagged = { id: { in: [...allergenChanges.keys()] } };
     await db.recipes.update(flagged, { allergensChangedAt: now, revision });
@@ -87,7 +92,7 @@ export async function saveRecipes(change, drafts, { note = "", notify = false } 
     before: before.get(id),
     recipe: after.get(id),
     changes: before.has(id)
-      ? describeChanges(before.get(id), after.get(id), allergenChanges.get(id))
+      ? describeChanges(known.get(id), after.get(id), allergenChanges.get(id))
       : [{ kind: "created" }],
   }));
   const told = news.filter(({ changes }) => notify || changes.some(isSafetyChange));

@@ -8,7 +8,9 @@ import { withoutBookkeeping } from "../sync/lists.js";
 
 const NEW_DEVICE_LOOKBACK = 14 * DAY;
 
-const isWithdrawal = ({ field, to }) => field === "locationId" || (field === "active" && !to);
+/** Such news reaches a kitchen that can no longer see the recipe. */
+export const isWithdrawal = ({ field, to }) =>
+  field === "locationId" || (field === "active" && !to);
 
 /** Adds each recipe's name, and drops news of recipes that these locations may not see. */
 async function presentUpdates(db, rows, locationIds) {
@@ -42,7 +44,7 @@ export async function findUnacknowledged(db, orgId, { locationId, deviceId }) {
   if (waiting.length === 0) return [];
   const rows = await db.recipeUpdates.find(
     { id: { in: waiting } },
-    { orderBy: ["revision", "id"] },
+    { orderBy: ["createdAt", "version", "id"] },
   );
   return presentUpdates(db, rows, [locationId]);
 }

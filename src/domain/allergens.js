@@ -34,8 +34,10 @@ export function isFreeOf(rollUp, avoided) {
 /** What differs between two `{allergens, checked}`, or null when a cook need not be told. */
 export function allergenChange(before, after) {
   const added = after.allergens.filter((allergen) => !before.allergens.includes(allergen));
-  const removed = before.allergens.filter((allergen) => !after.allergens.includes(allergen));
-  const unchecked = before.checked && !after.checked;
+  const unlisted = before.allergens.filter((allergen) => !after.allergens.includes(allergen));
+  // "No longer contains egg" is a promise, which only a checked recipe can make.
+  const removed = after.checked ? unlisted : [];
+  const unchecked = !after.checked && (before.checked || unlisted.length > 0);
   return added.length > 0 || removed.length > 0 || unchecked ? { added, removed, unchecked } : null;
 }
 
