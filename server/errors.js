@@ -10,6 +10,10 @@ export function invalid(field, message, code = "invalid") {
   return new Refusal(400, code, `${field}: ${message}`, { fields: { [field]: message } });
 }
 
+export const emailTaken = () => invalid("email", "Belongs to another account", "email_taken");
+
+export const idTaken = () => invalid("id", "Is already in use");
+
 export const notFound = () => new Refusal(404, "not_found", "Not found");
 
 export const forbidden = () => new Refusal(403, "forbidden", "You do not have access to this");

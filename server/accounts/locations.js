@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { LOCATION_COLORS } from "../../src/constants/colors.js";
+import { LIMITS } from "../../src/constants/limits.js";
 import { pick } from "../../src/utils/collections.js";
 import { foldText, orderByText } from "../../src/utils/text.js";
 import { invalid } from "../errors.js";
@@ -32,6 +33,9 @@ export async function saveLocation(change, id, { name, color, logoUrl }) {
   const before = all.find((other) => other.id === id);
   if (all.some((other) => other !== before && foldText(other.name) === foldText(name))) {
     throw invalid("name", "Another location has this name", "name_taken");
+  }
+  if (!before && all.length >= LIMITS.locations) {
+    throw invalid("name", `An organization may have at most ${LIMITS.locations} locations`);
   }
   const row = { id, orgId, name, color, revision, ...(await logoColumns(change, logoUrl)) };
   await (before ? db.locations.put([row]) : db.locations.insert([row]));

@@ -21,23 +21,23 @@ function slowDown(until) {
  * is counted before it runs, so that a burst of them cannot slip under the limit together.
  */
 export async function limitGuess(db, { email, address, onKnownDevice }, guess) {
-  const keys = {
-    accountAtAddress: `${email} ${address}`,
-    address,
-    ...(!onKnownDevice && { account: email }),
-  };
+  const keys = { accountAtAddress: `${email} ${address}`, address, account: email };
+  // The kitchen's own devices are counted apart, so a guest on its Wi-Fi cannot lock them out.
   const count = (name, amount) =>
-    db.tally(digest(`${name} ${keys[name]}`), amount, Date.now() + GUESS_WINDOW);
+    db.tally(digest(`${onKnownDevice} ${name} ${keys[name]}`), amount, Date.now() + GUESS_WINDOW);
+  const counted = [];
+  const uncount = () => Promise.all(counted.map((name) => count(name, -1)));
 
   for (const name of Object.keys(keys)) {
     const tally = await count(name, 1);
+    counted.push(name);
     if (tally.count > GUESS_LIMITS[name]) {
-      await count(name, -1);
+      await uncount();
       throw slowDown(tally.expiresAt);
     }
   }
   const result = await guess();
-  if (result) await Promise.all(Object.keys(keys).map((name) => count(name, -1)));
+  if (result) await uncount();
   return result;
 }
 

@@ -1,6 +1,6 @@
 import { DAY } from "../../src/constants/time.js";
 import { groupBy, pick } from "../../src/utils/collections.js";
-import { invalid, Refusal } from "../errors.js";
+import { emailTaken, invalid, Refusal } from "../errors.js";
 import { endSessions } from "./endSessions.js";
 import { digestCode, newCode } from "./secrets.js";
 
@@ -71,9 +71,7 @@ async function assertAnAdminRemains({ db, orgId }, leaving) {
 export async function saveUser(change, id, { locationIds, ...fields }) {
   const { db, orgId, revision, announce } = change;
   const before = await db.users.first({ id, orgId });
-  if (await db.users.first({ email: fields.email, id: { not: id } })) {
-    throw invalid("email", "Belongs to another account", "email_taken");
-  }
+  if (await db.users.first({ email: fields.email, id: { not: id } })) throw emailTaken();
   const isAdmin = (user) => user?.role === "admin" && user.active;
   if (isAdmin(before) && !isAdmin(fields)) await assertAnAdminRemains(change, before);
 

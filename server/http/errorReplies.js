@@ -1,6 +1,6 @@
 import { LIMITS } from "../../src/constants/limits.js";
-import { Refusal, tooLarge } from "../errors.js";
-import { isOutage } from "../store/connection.js";
+import { emailTaken, idTaken, Refusal, tooLarge } from "../errors.js";
+import { duplicateField, isOutage } from "../store/connection.js";
 
 const FIELDS_REPORTED = 20;
 
@@ -22,6 +22,8 @@ function refusalFor(error) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal(error.statusCode, "invalid", error.message);
   }
+  const duplicate = duplicateField(error);
+  if (duplicate) return duplicate === "email" ? emailTaken() : idTaken();
   if (isOutage(error)) return new Refusal(503, "unavailable", "The database is not answering");
   if (error.syscall) return new Refusal(503, "unavailable", "The server cannot store files now");
   return new Refusal(500, "server_error", "The server failed. Nothing was saved");

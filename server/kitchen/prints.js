@@ -1,9 +1,9 @@
 import { rollUpAllergens } from "../../src/domain/allergens.js";
 import { batchFromPrint } from "../../src/domain/batches.js";
-import { indexById } from "../../src/utils/collections.js";
+import { indexById, pick } from "../../src/utils/collections.js";
 import { foldText } from "../../src/utils/text.js";
 import { namesIn, requireColleague } from "../accounts/users.js";
-import { invalid } from "../errors.js";
+import { idTaken, invalid } from "../errors.js";
 import { findFamily } from "../recipes/records.js";
 import { readNewestFirst } from "../store/paging.js";
 
@@ -29,22 +29,28 @@ async function recipeFacts(
   };
 }
 
+/** A reprint is the same food in a new pan: its clock and its allergens are the first label's. */
+async function reprintFacts({ db }, print) {
+  const first = await db.prints.first({ id: print.reprintOf, locationId: print.locationId });
+  if (!first) throw invalid("reprintOf", "Is not a print at this location");
+  const moved = ["prepDate", "expiresOn"].find((field) => print[field] !== first[field]);
+  if (moved) throw invalid(moved, "Must be that of the first label");
+  return pick(first, ["recipeId", "recipeVersion", "allergens", "allergensChecked"]);
+}
+
 /** Logs a confirmed print once. Unless it is a reprint, it opens a batch on the shelf. */
 export async function logPrint(change, print) {
   const { db, orgId, userId, revision, now, announce } = change;
   const { id, locationId, reprintOf } = print;
   const earlier = await db.prints.get(id);
   if (earlier?.locationId === locationId) return presentPrint(earlier);
-  if (earlier) throw invalid("id", "Is already in use");
-  if (reprintOf && !(await db.prints.first({ id: reprintOf, locationId }))) {
-    throw invalid("reprintOf", "Is not a print at this location");
-  }
+  if (earlier) throw idTaken();
 
   const chef = await requireColleague(change, print.chefId, "chefId");
   const author = await requireColleague(change, print.printedBy ?? userId, "printedBy");
   const row = {
     ...print,
-    ...(await recipeFacts(change, print)),
+    ...(await (reprintOf ? reprintFacts : recipeFacts)(change, print)),
     orgId,
     itemKey: foldText(print.itemText),
     chefName: print.chefName ?? chef.displayName,

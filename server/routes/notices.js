@@ -1,12 +1,12 @@
 import { idField } from "../../src/domain/schemas/fields.js";
 import { noticeSchema } from "../../src/domain/schemas/kitchen.js";
-import { invalid } from "../errors.js";
+import { idTaken } from "../errors.js";
 import { withoutBookkeeping } from "../sync/lists.js";
 
 async function sendNotice({ db, orgId, userId, revision, now, announce }, notice) {
   const earlier = await db.notices.get(notice.id);
   if (earlier?.sentBy === userId) return withoutBookkeeping(earlier);
-  if (earlier) throw invalid("id", "Is already in use");
+  if (earlier) throw idTaken();
   const row = { ...notice, orgId, sentBy: userId, sentAt: now, revision };
   await db.notices.insert([row]);
   announce("notices");

@@ -15,6 +15,8 @@ export function connectionOptions(databaseUrl) {
     application_name: "ninthpan",
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // The system's own default would leave a dead LISTEN connection unnoticed for two hours.
+    keepAliveInitialDelayMillis: 10_000,
     types,
   };
 }
@@ -22,7 +24,17 @@ export function connectionOptions(databaseUrl) {
 /** Whether an error says that the database is away, rather than that a query was wrong. */
 export function isOutage(error) {
   return (
-    /^(08|53|57|55000|3D000|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(error.code ?? "") ||
-    /Connection terminated|not queryable|timeout exceeded when trying/.test(error.message)
+    /^(08|25P03|53|57|55000|3D000|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(
+      error.code ?? "",
+    ) ||
+    /Connection terminated|not queryable|timeout exceeded when trying|read timeout/.test(
+      error.message,
+    )
   );
+}
+
+/** The field that broke a unique rule. Only writes of two organizations can race to that. */
+export function duplicateField({ code, constraint }) {
+  if (code !== "23505") return null;
+  return constraint === "users_email_key" ? "email" : "id";
 }

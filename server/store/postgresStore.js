@@ -7,6 +7,7 @@ import { PostgresTable } from "./postgresTable.js";
 import { TABLE_KEYS } from "./tables.js";
 
 const POOL_SIZE = 16;
+const PING_DEADLINE_MS = 3000;
 
 function bind(kysely) {
   const tables = Object.entries(TABLE_KEYS).map(([name, key]) => [
@@ -47,7 +48,13 @@ export async function openPostgresStore(databaseUrl, log) {
     });
   });
   const options = connectionOptions(databaseUrl);
-  const pool = new pg.Pool({ ...options, max: POOL_SIZE, idleTimeoutMillis: 60_000 });
+  const pool = new pg.Pool({
+    ...options,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 60_000,
+    // A process that hangs or loses its network must not keep an organization's lock.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   // A cut connection emits an error, in use or idle, and an unheard one ends the process.
   const reportCut = (error) => log.warn({ err: error }, "Lost a database connection");
   pool.on("error", reportCut).on("connect", (client) => client.on("error", reportCut));
@@ -63,7 +70,7 @@ export async function openPostgresStore(databaseUrl, log) {
     transaction: (work) => run(kysely.transaction(), work),
     snapshot: (work) => run(kysely.transaction().setIsolationLevel("repeatable read"), work),
     subscribe: (onMessage, onGap) => listen(options, { onMessage, onGap, log }),
-    ping: () => pool.query("select 1"),
+    ping: () => pool.query({ text: "select 1", query_timeout: PING_DEADLINE_MS }),
     close: () => pool.end(),
   };
 }

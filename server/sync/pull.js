@@ -58,7 +58,8 @@ export async function findChangedLists(db, { organization }, { locationId, updat
 
   const place = { orgId: organization.id, locationId };
   const since = await vouchForCursor(db, place.orgId, locationId, updatedSince);
-  if (!since) return { changed: Object.keys(WATCHED_LISTS), cursor };
+  // A cursor from between two pages has not reached its own revision yet.
+  if (!since || since.after) return { changed: Object.keys(WATCHED_LISTS), cursor };
 
   const findings = Object.entries(WATCHED_LISTS).map(async ([name, { table, scope }]) => {
     const where = { ...scope(place), revision: { gt: since.revision } };

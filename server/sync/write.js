@@ -1,5 +1,7 @@
 import { randomBytes } from "node:crypto";
 import pLimit from "p-limit";
+import { hasRole } from "../../src/domain/access.js";
+import { forbidden, signedOut } from "../errors.js";
 
 /**
  * Bumps the organization's counter, then runs `work(change)` in the same transaction.
@@ -14,11 +16,20 @@ export async function changeWithin(db, { orgId, id: userId }, work) {
   const now = Date.now();
   await db.revisions.insert([{ orgId, revision, tag, createdAt: now }]);
 
-  const changes = [];
-  const announce = (list, locationId = null) => changes.push({ list, locationId });
+  // Each is named once, since PostgreSQL refuses a message of 8,000 bytes.
+  const changes = new Map();
+  const announce = (list, locationId = null) =>
+    changes.set(list + locationId, { list, locationId });
   const result = await work({ db, orgId, userId, revision, now, announce });
-  if (changes.length > 0) await db.publish({ orgId, changes });
+  if (changes.size > 0) await db.publish({ orgId, changes: [...changes.values()] });
   return result;
+}
+
+/** A request is let in before its body arrives, and its author may have been removed since. */
+async function assertStillHolds(db, { id, role }) {
+  const user = await db.users.first({ id, active: true }, { fields: ["role"] });
+  if (!user) throw signedOut();
+  if (!hasRole(user, role)) throw forbidden();
 }
 
 /** Gives `write(author, work)`, the one way to change an organization's data. */
@@ -27,6 +38,10 @@ export function createWriter(store) {
   const turns = new Map();
   return function write(author, work) {
     if (!turns.has(author.orgId)) turns.set(author.orgId, pLimit(1));
-    return turns.get(author.orgId)(() => store.transaction((db) => changeWithin(db, author, work)));
+    async function vetted(change) {
+      if (author.role) await assertStillHolds(change.db, author);
+      return work(change);
+    }
+    return turns.get(author.orgId)(store.transaction, (db) => changeWithin(db, author, vetted));
   };
 }
