@@ -10,6 +10,7 @@ import { LIMITS } from "../src/constants/limits.js";
 import { MINUTE } from "../src/constants/time.js";
 import { notFound } from "./errors.js";
 import { createDisk } from "./files/disk.js";
+import { closeConnectionsAsTheyFinish } from "./http/draining.js";
 import { replyWithError } from "./http/errorReplies.js";
 import { OPEN_API_OPTIONS } from "./http/openApi.js";
 import { webApp } from "./http/webApp.js";
@@ -57,6 +58,7 @@ export function buildApp({
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
+  closeConnectionsAsTheyFinish(app);
 
   app.register(helmet, securityHeaders(allowedOrigins));
   if (allowedOrigins.length > 0) {

@@ -24,6 +24,11 @@ async function flush(path) {
   await handle.sync().finally(() => handle.close());
 }
 
+function nullIfMissing(error) {
+  if (error.code !== "ENOENT") throw error;
+  return null;
+}
+
 /** FILES_DIR holds a folder for each organization, and `scratch` for work under way. */
 export function createDisk(root) {
   const scratchRoot = join(root, "scratch");
@@ -58,8 +63,9 @@ export function createDisk(root) {
     async clearScratch(olderThan) {
       await mkdir(scratchRoot, { recursive: true });
       for (const id of await readdir(scratchRoot)) {
-        const { mtimeMs } = await stat(scratchPath(id));
-        if (mtimeMs < olderThan) await discard(scratchPath(id));
+        // An upload that finishes, or another process, may have removed it since the listing.
+        const entry = await stat(scratchPath(id)).catch(nullIfMissing);
+        if (entry && entry.mtimeMs < olderThan) await discard(scratchPath(id));
       }
     },
   };

@@ -11,6 +11,11 @@ export async function takeUploads(request, { files, maxBytes }, take) {
   try {
     for await (const part of request.files({ limits })) results.push(await take(part, results));
   } catch (error) {
+    // A sender hears no reply until all its bytes are taken, so the rest is read and dropped.
+    request.raw.unpipe().resume();
+    if (error.code === "FST_FILES_LIMIT") {
+      throw new Refusal(413, "too_many_files", `Send at most ${files} at once`, { limit: files });
+    }
     if (isOurs(error) || (isOutage(error) && !request.raw.aborted)) throw error;
     // The multipart parser throws plain errors for a body that is cut short or malformed.
     request.log.warn({ err: error }, "Unreadable upload");

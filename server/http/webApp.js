@@ -25,10 +25,12 @@ export async function webApp(app, { webDir }) {
         root: webDir,
         preCompressed: true,
         cacheControl: false,
+        dotfiles: "ignore",
         setHeaders,
       });
       pages.setNotFoundHandler((request, reply) => {
-        const isPage = request.method === "GET" && !/\.\w+$/.test(request.url.split("?")[0]);
+        const isPage =
+          ["GET", "HEAD"].includes(request.method) && !/\.\w+$/.test(request.url.split("?")[0]);
         if (!isPage) throw notFound();
         return reply.sendFile("index.html");
       });
