@@ -193,3 +193,15 @@ test("a recipe that returns as the kitchen knew it is not flagged again", async 
   const returned = await editRecipe(soup, { active: true });
   assert.equal(returned.allergensChangedAt, soup.allergensChangedAt);
 });
+
+test("an allergen warning still shows once its recipe is pulled", async ({
+  admin,
+  alder,
+  addRecipe,
+  editRecipe,
+}) => {
+  const aioli = await addRecipe("Aioli", { notify: true });
+  await editRecipe(aioli, { allergens: ["fish"] });
+  await editRecipe(aioli, { active: false, name: "Aioli (rework)" });
+  assert.deepEqual(await newsAt(admin, alder), [["Aioli", allergenNews({ added: ["fish"] })]]);
+});

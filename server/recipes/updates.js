@@ -1,5 +1,6 @@
 import { DAY } from "../../src/constants/time.js";
 import { isVisibleAt, worksAt } from "../../src/domain/access.js";
+import { isSafetyChange } from "../../src/domain/changes.js";
 import { groupBy, indexById, unique } from "../../src/utils/collections.js";
 import { listDevices, registerDevice } from "../accounts/devices.js";
 import { namesIn, requireColleague } from "../accounts/users.js";
@@ -12,19 +13,40 @@ const NEW_DEVICE_LOOKBACK = 14 * DAY;
 export const isWithdrawal = ({ field, to }) =>
   field === "locationId" || (field === "active" && !to);
 
-/** Adds each recipe's name, and drops news of recipes that these locations may not see. */
+/** Gives the recipe as each of some updates left it. */
+async function versionFinder(db, rows) {
+  const versions = await db.recipeVersions.find({
+    recipeId: { in: unique(rows.map((row) => row.recipeId)) },
+    version: { in: unique(rows.map((row) => row.version)) },
+  });
+  const keyOf = ({ recipeId, version }) => `${recipeId} ${version}`;
+  const contents = new Map(versions.map((kept) => [keyOf(kept), kept.content]));
+  return (row) => contents.get(keyOf(row));
+}
+
+/**
+ * Adds each recipe's name, and drops news of recipes that these locations may not see. A safety
+ * change that a kitchen was sent outlasts its recipe there, since the food may be on the shelf.
+ */
 async function presentUpdates(db, rows, locationIds) {
   const where = { id: { in: unique(rows.map((row) => row.recipeId)) } };
   const fields = ["id", "name", "active", "locationId"];
   const recipes = indexById(await db.recipes.find(where, { fields }));
+  const isInBook = (row, id) => isVisibleAt(recipes.get(row.recipeId), id);
+  const outOfSight = rows.filter((row) => locationIds.some((id) => !isInBook(row, id)));
+  const asSent = await versionFinder(db, outOfSight);
+  const isShown = (row, id) =>
+    isInBook(row, id) ||
+    row.changes.some(isWithdrawal) ||
+    (row.changes.some(isSafetyChange) && isVisibleAt(asSent(row), id));
+
   return rows.flatMap((row) => {
-    const recipe = recipes.get(row.recipeId);
-    const reached = row.locationIds.filter(
-      (id) =>
-        locationIds.includes(id) && (isVisibleAt(recipe, id) || row.changes.some(isWithdrawal)),
-    );
+    const reached = row.locationIds.filter((id) => locationIds.includes(id) && isShown(row, id));
     if (reached.length === 0) return [];
-    return { ...withoutBookkeeping(row), locationIds: reached, recipeName: recipe.name };
+    const { name } = reached.some((id) => isInBook(row, id))
+      ? recipes.get(row.recipeId)
+      : asSent(row);
+    return { ...withoutBookkeeping(row), locationIds: reached, recipeName: name };
   });
 }
 
