@@ -25,7 +25,7 @@ function refusalFor(error) {
   const duplicate = duplicateField(error);
   if (duplicate) return duplicate === "email" ? emailTaken() : idTaken();
   if (isOutage(error)) return new Refusal(503, "unavailable", "The database is not answering");
-  if (error.syscall) return new Refusal(503, "unavailable", "The server cannot store files now");
+  if (error.syscall) return new Refusal(503, "unavailable", "The server cannot reach its files");
   return new Refusal(500, "server_error", "The server failed. Nothing was saved");
 }
 

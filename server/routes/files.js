@@ -1,3 +1,4 @@
+import { access } from "node:fs/promises";
 import fastifyStatic from "@fastify/static";
 import { z } from "zod";
 import { linkTo } from "../files/links.js";
@@ -40,8 +41,10 @@ export async function fileRoutes(app) {
         link: z.string().max(200).optional(),
       }),
     },
-    handler({ resource: file, query }, reply) {
+    async handler({ resource: file, query }, reply) {
       const size = file.mimeType.startsWith("image/") ? query.size : "full";
+      // Missing bytes mean that FILES_DIR has failed. `sendFile` would call it a quiet 404.
+      await access(app.disk.pathOf(file, size));
       return reply
         .type(file.mimeType)
         .header("content-disposition", `inline; filename="${fileNameOf(file)}"`)
