@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import JSZip from "jszip";
 import { apiClient } from "../../dev/apiClient.js";
 import { furnish } from "../../test/support/furnishedGroup.js";
 import { createGroup } from "../../test/support/group.js";
@@ -129,4 +130,24 @@ test("a row cannot be taken over by saving one's own under its id", async (group
   ]) {
     await assert.rejects(attempt, { status: 404 }, String(attempt));
   }
+});
+
+test("exports and the list of imports hold one's own group alone", async (group) => {
+  const { admin, app } = group;
+  const { recipe, preview } = await furnish(group);
+  await admin.post(`/imports/${preview.id}/commit`, { choices: [] });
+  const { admin: rival } = await createGroup(app);
+
+  async function sightOf(client) {
+    const exports = ["book.zip", "book.xlsx"].map(async (name) => {
+      const archive = await JSZip.loadAsync(
+        (await client.send("GET", `/export/${name}`)).rawPayload,
+      );
+      const texts = await Promise.all(archive.file(/./).map((entry) => entry.async("string")));
+      return texts.some((text) => text.includes(recipe.name));
+    });
+    return [...(await Promise.all(exports)), (await client.get("/imports")).items.length > 0];
+  }
+  assert.deepEqual(await sightOf(admin), [true, true, true]);
+  assert.deepEqual(await sightOf(rival), [false, false, false]);
 });
