@@ -12,28 +12,37 @@ const ALLERGEN_WORDS = {
     monterey_jack pepper_jack fromage bechamel mornay alfredo hollandaise bearnaise beurre ranch
     caesar tzatziki raita pesto brioche croissant puff_pastry naan roux ganache caramel toffee gelato
     chocolate nutella baileys eggnog leche lechera mantequilla crema nata queso quesillo requeson
-    cuajada yogur suero jocoque cajeta arequipe helado parmesano lacteo hojaldre kumis`,
+    cuajada yogur suero jocoque cajeta arequipe helado parmesano lacteo hojaldre kumis swiss colby romano
+    bocconcini stracciatella reblochon boursin velveeta quark skyr milkshake creamed cheesy margarine
+    margarina shortbread pound_cake brisee streusel mousse sherbet fondue crepe pancake waffle
+    green_goddess rumchata amarula panna natilla flan`,
   egg: `egg yolk albumen mayonnaise mayo kewpie aioli hollandaise bearnaise remoulade tartar_sauce
     caesar ranch thousand_island meringue custard anglaise pastry_cream lemon_curd sabayon zabaglione
     eggnog advocaat brioche challah ladyfinger macaron fresh_pasta wonton huevo yema clara mayonesa
-    alioli merengue rompope flan`,
+    alioli merengue rompope flan eggwash eggwhite 1000_island russian_dressing
+    louie_dressing green_goddess blue_cheese_dressing gribiche rouille avgolemono coleslaw pound_cake
+    biscotti amaretti crepe pancake waffle mousse nougat royal_icing marshmallow_fluff gnocchi
+    tagliatelle pappardelle ravioli tortellini surimi natilla`,
   fish: `fish anchovy anchovies worcestershire caesar dashi bonito katsuobushi nam_pla nuoc_mam
     nuoc_cham garum colatura salmon lox gravlax tuna ahi cod codfish haddock halibut hake pollock sole
     flounder fluke turbot bass branzino bream snapper grouper mahi tilapia catfish swordfish monkfish
     whitefish bluefish rockfish redfish trout arctic_char mackerel sardine herring hamachi yellowtail
     eel unagi perch pike walleye skate sturgeon caviar roe tobiko masago ikura bottarga surimi
     imitation_crab pescado pez anchoa boqueron atun bacalao trucha merluza robalo mero pargo
-    huachinango mojarra corvina bagre sardina lenguado salsa_inglesa`,
+    huachinango mojarra corvina bagre sardina lenguado salsa_inglesa worchestershire worcester perrins
+    kimchi tapenade puttanesca bagna_cauda tonnato furikake xo_sauce pompano carp shad smelt whitebait
+    sablefish barramundi wahoo albacore kipper dorade`,
   shellfish: `shellfish seafood shrimp prawn scampi crab crabmeat lobster langoustine crayfish
     crawfish krill clam clamato littleneck cockle mussel oyster scallop squid calamari octopus
     cuttlefish abalone conch whelk xo_sauce belacan marisco camaron gamba langosta langostino cangrejo
-    jaiba almeja mejillon ostra ostion vieira calamar pulpo`,
+    jaiba almeja mejillon ostra ostion vieira calamar pulpo kimchi curry_paste periwinkle
+    escargot quahog geoduck`,
   "tree nut": `nut almond walnut pecan cashew pistachio hazelnut filbert macadamia chestnut pinenut
-    pignoli marzipan frangipane praline gianduja nutella nougat macaron orgeat falernum amaretto
+    pignoli marzipan frangipane praline gianduja nutella nougat macaron orgeat falernum amaretto mortadella biscotti almondmilk
     amaretti disaronno frangelico nocino noyaux pesto romesco dukkah baklava nuez nueces almendra
     avellana pistache pistacho anacardo maranon pinon pacana castana mazapan frutos_secos mole`,
   peanut: `peanut groundnut arachis satay mixed_nut cacahuate cacahuete mani mole salsa_macha`,
-  wheat: `wheat wholewheat flour bread breadcrumb crumb breading panko crouton crostini toast baguette
+  wheat: `wheat wholewheat ap flour bread breadcrumb crumb breading panko crouton crostini toast baguette
     ciabatta focaccia sourdough brioche challah bun roll bagel pita naan flatbread cornbread croissant
     biscuit muffin cracker saltine graham cookie wafer ladyfinger cake pretzel matzo pastry dough
     crust phyllo filo wonton pasta spaghetti linguine fettuccine tagliatelle pappardelle bucatini
@@ -41,9 +50,13 @@ const ALLERGEN_WORDS = {
     gnocchi vermicelli noodle ramen udon soba couscous semolina durum bulgur farro spelt kamut freekeh
     einkorn farina seitan gluten roux bechamel veloute tempura soy_sauce soya_sauce shoyu teriyaki
     hoisin ponzu gochujang trigo harina pan bolillo telera galleta fideo espagueti macarron semola
-    cuscus hojaldre salsa_de_soya salsa_de_soja salsa_soya`,
+    cuscus hojaldre salsa_de_soya salsa_de_soja salsa_soya tortilla beer ale lager
+    stout cerveza malt shortbread gingerbread gingersnap oreo biscotti lavash brisee streusel batter
+    crepe pancake waffle gyoza dumpling empanada pizza pumpernickel hoagie spaghettini fettucine
+    capellini angel_hair ditalini rotini cavatappi cavatelli gemelli fregola kochujang surimi`,
   soy: `soy soya soybean tofu tempeh edamame miso natto yuba tamari shoyu teriyaki hoisin ponzu
-    gochujang doenjang doubanjiang bean_curd black_bean_sauce liquid_amino tvp lecithin soja sillao`,
+    gochujang doenjang doubanjiang bean_curd black_bean_sauce liquid_amino tvp lecithin soja sillao
+    soymilk kochujang kecap margarine margarina chili_crisp`,
   sesame: `sesame tahini tahina hummus halva halvah zaatar benne gomasio furikake togarashi dukkah
     baba_ganoush everything_bagel everything_seasoning ajonjoli sesamo`,
 };
@@ -54,7 +67,7 @@ const PLANTS_ES = "coco|almendra|soya|soja|avena|arroz|mani|cacahuate|cacahuete|
 // Phrases that hold one of the words above but not the allergen.
 const LOOK_ALIKES = {
   milk: `(?:${PLANTS}|cocoa|cacao|apple|vegan)_(?:milk|butter|cream|yogurt) vegan_cheese
-    cream_of_(?:tartar|coconut) butter_(?:lettuce|bean) cream_(?:soda|sherry) bean_curd
+    cream_of_(?:tartar|coconut) butter_(?:lettuce|bean) cream_(?:soda|sherry) bean_curd swiss_chard
     creme_de_(?:cassis|cacao|menthe|violette|mure|peche|noyaux|banane) leche_de_tigre
     (?:leche|crema|mantequilla)_de_(?:${PLANTS_ES})`,
   egg: `vegan_(?:mayo|mayonnaise|aioli) (?:flax|chia)_egg (?:cerveza|miel|soya|soja)_clara`,
@@ -64,6 +77,7 @@ const LOOK_ALIKES = {
     (?:rice|glass|cellophane|kelp)_(?:noodle|vermicelli|cake|cracker) gluten_free_(?:flour|bread|pasta)
     (?:harina|fideos?)_de_(?:${PLANTS_ES}|maiz|yuca|garbanzo|papa)
     pasta_de_(?:tomate|ajo|aji|achiote|chile|curry|tamarindo|guayaba|ajonjoli|mani)
+    corn_tortilla tortilla_chip tortillas?_de_maiz (?:ginger|root)_(?:beer|ale)
     pan_(?:spray|dripping|juice|sauce|fried|frying|seared|roasted)
     (?:the|a|for|in|hotel|sheet|frying|baking|saute|loaf|cake|roasting|grease|greasing|\\d+)_pan`,
 };
@@ -83,6 +97,8 @@ const MATCHERS = ALLERGENS.map((allergen) => ({
 const wordsOf = (text) =>
   foldText(text)
     .replace(/['’]/g, "")
+    .replaceAll("&", " and ")
+    .replace(/[/+;]/g, ",")
     .replace(/[^\p{L}\p{N},]+/gu, " ")
     .trim();
 

@@ -6,7 +6,7 @@ const BULLET = /^(?:[•·▪◦‣●☐▢]+ ?|[-*–—+]+ ?|\[ ?\] |\d{1,2}[
 const QUALIFIER =
   /^(?:~ ?|(?:about|around|approx\.?|approximately|roughly|up to|at least|(?:a )?(?:scant|heaping|heaped|generous|rounded)|optional:|opcional:|aprox\.?|aproximadamente|unos|unas) )/i;
 const PART_OF =
-  /^((?:(?:finely|freshly|fresh|chopped|grated|strained|minced|the|el|la) )*(?:juice|zest|rind|peel|seeds|leaves|kernels|jugo|zumo|ralladura|cáscara)(?: (?:and|y) (?:grated )?\p{L}+)? (?:of|from|de)) /iu;
+  /^((?:(?:finely|freshly|fresh|chopped|grated|strained|minced|the|el|la) )*(?:juice|zest|rind|peel|seeds|leaves|kernels|jugo|zumo|ralladura|cáscara)(?: (?:and|y) (?:grated )?\p{L}+)?(?: (?:of|from|de)|(?= [\d/¼-¾]+ (?:lemon|lime|orange)))) /iu;
 // prettier-ignore
 const NUMBER_WORDS = {
   "one and a half": "1.5", "half an": "1/2", "half a": "1/2", "half of a": "1/2", "one half": "1/2",
@@ -35,6 +35,7 @@ function withDigits(line) {
   const isArticle =
     /^an?$/i.test(word) && !takeUnit(rest.replace(/^(?:small|large|big|good) /, ""));
   if (NOT_A_COUNT.test(rest) || (isArticle && !/^\d/.test(rest))) return line;
+  if (/^an?$/i.test(word) && /^(?:\d\/\d|[¼-¾⅐-⅞]) (?!in\b|inch)/.test(rest)) return rest;
   // The "x" keeps "Two 1/2-inch slices" from becoming two and a half.
   return /^[\d¼-¾⅐-⅞]/.test(rest) ? `${number} x ${rest}` : `${number} ${rest}`;
 }

@@ -41,7 +41,13 @@ const SECOND_MEASURE = new RegExp(
 const SLASHED_RANGE = /^(?:4\/5|5\/6|6\/7|6\/8|8\/10|10\/12) /;
 // Products whose names open with a number.
 const NUMBERED_NAME =
-  /^(?:00 |[\d./-]+ ?(?:%|°|percent\b|proof\b)|5[ -]spice|7[ -]?up\b|1000 island|\d+(?:st|nd|rd|th)\b|\d+[ -](?:year|day|grain)\b)/i;
+  /^(?:00 |[\d./-]+ ?(?:%|°|percent\b|proof\b)|5[ -]spice|7[ -]?up\b|1000 island|10x (?:powdered )?sugar|1\/2 ?(?:&|and|n) ?1\/2|\d+(?:st|nd|rd|th)\b|\d+[ -](?:year|day|grain)\b)/i;
+
+// Shellfish and bacon are graded by the count in a pound: "6 16/20 shrimp" is six, and not 6.8.
+const GRADED =
+  /^(?:(\d{1,4}) )?((?:8\/12|10\/20|13[/-]15|14\/18|16\/20|18\/22|20\/30|21[/-]25|26[/-]30|31[/-](?:35|40)|41[/-]50|51[/-]60)\b.*(?:shrimp|prawn|scallop|bacon|camar[oó]n).*)$/i;
+// "2 1/6 pans" counts sixth pans.
+const PANS = /^(\d{1,2}) (1\/[369][ -](?:hotel )?pans\b.*)$/i;
 
 /** Reads "(14 oz) can", "small bunch" or "cups" after a count. */
 function takeDescribedUnit(text) {
@@ -107,7 +113,8 @@ function readOrdinaryAmount(line) {
     ? parseIngredient(`${number} ${words}`, PARSER_OPTIONS)
     : [];
   const unit = findUnit(parsed?.unitOfMeasure);
-  if (!unit?.size) return { qty: amount.qty, qtyMax: amount.qtyMax, ...takeDescribedUnit(words) };
+  if (!unit?.size || (amount.unit && amount.unit !== unit))
+    return { qty: amount.qty, qtyMax: amount.qtyMax, ...takeDescribedUnit(words) };
   return {
     qty: parsed.quantity,
     qtyMax: parsed.quantity2,
@@ -119,6 +126,8 @@ function readOrdinaryAmount(line) {
 
 export function readLeadingAmount(line) {
   if (NUMBERED_NAME.test(line) || SLASHED_RANGE.test(line)) return null;
+  const [, count, named] = GRADED.exec(line) ?? PANS.exec(line) ?? [];
+  if (named) return count ? { qty: Number(count), rest: named, notes: [] } : null;
   const sized = readCountOfSized(line) ?? readSingleSized(line);
   if (sized || LEADING_LENGTH.test(line)) return sized;
   const amount = readTwoPartAmount(line) ?? readOrdinaryAmount(line);
@@ -154,10 +163,12 @@ export function readTrailingAmount(line) {
   const [, name, tail] = NAME_THEN_AMOUNT.exec(line) ?? [];
   if (!name || LEADS_INTO_REMARK.test(name)) return null;
   const amount = takeAmount(tail);
-  if (!amount || !/^\)?(?:$|[,;.]| \()/.test(amount.rest)) return null;
+  // "Lemon zest (1 tsp grated)", but not "Steaks (8 oz each)".
+  const isBracketed = amount?.unit && /^ \p{L}+ed\)$/u.test(amount.rest);
+  if (!amount || !(isBracketed || /^\)?(?:$|[,;.]| \()/.test(amount.rest))) return null;
   // A bare number needs punctuation or a plural before it, or "Licor 43" would be 43 of something.
   if (!amount.unit && !/(?:[s:–-]| x)$/i.test(name)) return null;
 
   const rest = name.replace(/(?: ?[:–-]| x)$/i, "");
-  return { ...amount, rest, notes: [amount.rest.replace(/^\)?[,;.]?/, "")] };
+  return { ...amount, rest, notes: [amount.rest.replace(isBracketed ? ")" : /^\)?[,;.]?/, "")] };
 }

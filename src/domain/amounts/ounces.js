@@ -8,7 +8,10 @@ const POURED = new RegExp(
   puree coulis dressing vinaigrette marinade brine soup gravy extract coffee espresso tea soda tonic
   seltzer cola lemonade liquid melted liqueur liquor vodka gin rum tequila mezcal whiskey whisky
   bourbon scotch brandy cognac sherry port marsala madeira vermouth sake champagne prosecco bitters
-  amaro campari aperol cointreau sec aioli mayo mayonnaise ketchup worcestershire balsamic agua leche
+  amaro campari aperol cointreau sec aioli mayo mayonnaise ketchup worcestershire balsamic ranch
+  caesar marinara alfredo pesto sriracha tabasco ponzu teriyaki hoisin bbq tahini hollandaise bechamel
+  chimichurri pomodoro glaze batter custard yolk whites yogurt mustard ladle base mix bisque chowder
+  kahlua baileys amaretto curacao marnier schnapps grenadine orgeat cordial shrub agua leche
   crema nata jugo zumo aceite vinagre vino cerveza caldo fondo salsa jarabe almibar miel aderezo
   vinagreta sopa cafe licor ron ginebra liquido`.replace(/\s+/g, "|")})s?\\b`,
 );

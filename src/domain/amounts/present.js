@@ -23,7 +23,10 @@ function chooseReading(ingredient, { factor = 1, system = null, liquidOunces = f
   const unit = measuredUnit(ingredient, liquidOunces);
   const isFixed = !unit?.system || (unit.id === "oz" && unit.kind === "weight");
   const target = isFixed ? unit?.system : (system ?? unit.system);
-  if (factor === 1 && target === unit?.system) return [{ id: ingredient.unit, values: written }];
+  // "3 lb 2 oz" is stored as 50 oz wt.
+  const wasPounds = unit?.id === "oz wt" && qty > 16 && Number.isInteger(qty) && !qtyMax;
+  if (factor === 1 && target === unit?.system && !wasPounds)
+    return [{ id: ingredient.unit, values: written }];
 
   const values = written.map((value) => value * factor);
   if (!target || values[0] === 0) return countReading(ingredient.unit, values);

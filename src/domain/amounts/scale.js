@@ -12,6 +12,9 @@ const SIZE_SUFFIX = /^(?:[ -]?(?:inch|in\b|cm\b|mm\b|pulgada|["”%°])|x\d+ (?:
 const PAN_SIZE = /^(?:[12]\/[23469]|[½⅓¼⅙⅑])[ -](?:hotel |sheet |size )?(?:pan|sheet|tray)/i;
 const SIZE_OF_EACH =
   /^ ?[x×@]|\b(?:each|ea|per|of|de|cada|inch|cm)\b|c\/u|\d-\p{L}|^ \(?[\d.]+ ?\p{L}+\.?\)? \p{L}/iu;
+// A double batch of "8 oz portions" is no "16 oz portions".
+const PORTION_SIZE =
+  /^ (?:each|per|por|(?:portion|serving|patt(?:y|ie)|ball|bag|jar|bottle|deli|loaf|loave|(?:porci|raci)[oó]ne?)s?)\b/i;
 const TIMES_SIGN = /^ ?(?:[x×]|times|veces|vez)$/i;
 
 /** The first amount in a phrase such as "Makes about 4 qt", with the text `before` it. */
@@ -47,12 +50,16 @@ function yieldAmountText({ qty, qtyMax, unit, written }, options) {
   return amountText({ qty, qtyMax, unit: unit.id }, options);
 }
 
+const times = (factor, text) => `${numberLabel(Number(factor.toPrecision(3)))} × (${text.trim()})`;
+
 /** The yield of a scaled recipe, or null when the text holds no amount. */
 export function scaleYield(yieldText, options = {}) {
   const amount = findAmount(yieldText);
   if (!amount) return null;
   const { factor = 1 } = options;
   const head = amount.before + yieldAmountText(amount, options);
+  if (factor !== 1 && amount.unit?.size && PORTION_SIZE.test(amount.rest))
+    return times(factor, yieldText);
   const isCountOfSized = !amount.unit?.size && SIZE_OF_EACH.test(amount.rest);
   if (factor === 1 || isCountOfSized || !NUMBER_START.test(amount.rest)) return head + amount.rest;
 
@@ -63,7 +70,7 @@ export function scaleYield(yieldText, options = {}) {
     return head + gap + second.before + yieldAmountText(second, options) + second.rest;
   }
   // Any other number could be a total or a size. Multiplying the whole is right either way.
-  return `${numberLabel(Number(factor.toPrecision(3)))} × (${yieldText.trim()})`;
+  return times(factor, yieldText);
 }
 
 /** What is being counted: "cookies" and "Cookie" give the same key, "ea" and nothing give "". */

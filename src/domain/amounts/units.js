@@ -17,8 +17,8 @@ const metric = (kind, size) => ({ kind, system: "metric", size });
 
 // prettier-ignore
 export const KITCHEN_UNITS = [
-  define("tsp|tsp|tsps|teaspoon|teaspoons|teaspoonful|tspn", "cdta|cdtas|cucharadita|cucharaditas|cdita|cditas|cta|ctas", usVolume(1)),
-  define("tbsp|tbsp|tbsps|tablespoon|tablespoons|tablespoonful|tbs|tbl|tbls|tblsp|tb", "cda|cdas|cucharada|cucharadas", usVolume(3)),
+  define("tsp|tsp|tsps|teaspoon|teaspoons|teaspoonful|tspn", "cdta|cdtas|cucharadita|cucharaditas|cdita|cditas|cta|ctas|cucharada de té|cucharadas de té", usVolume(1)),
+  define("tbsp|tbsp|tbsps|tablespoon|tablespoons|tablespoonful|tbs|tbl|tbls|tblsp|tb", "cda|cdas|cucharada|cucharadas|cucharada sopera|cucharadas soperas", usVolume(3)),
   define("fl oz|fl oz|floz|fl-oz|fluid ounce|fluid ounces|fluid oz|oz fl", "oz líq|oz líq|onza líquida|onzas líquidas", usVolume(6)),
   define("cup|cups|c", "taza|tazas|tza|tzas|tz", usVolume(48)),
   define("pt|pt|pts|pint|pints", "pinta|pintas", usVolume(96)),
@@ -65,7 +65,7 @@ export const KITCHEN_UNITS = [
   define("pinch|pinches", "pizca|pizcas"),
   define("scoop|scoops", "bola|bolas"),
   define("sheet|sheets", "lámina|láminas"),
-  define("slice|slices", "rebanada|rebanadas|rodaja|rodajas|tajada|tajadas|loncha|lonchas"),
+  define("slice|slices|sl", "rebanada|rebanadas|rodaja|rodajas|tajada|tajadas|loncha|lonchas"),
   define("splash|splashes", "chorrito|chorritos|chorro|chorros"),
   define("sprig|sprigs", "ramita|ramitas|rama|ramas"),
   define("stalk|stalks", "tallo|tallos"),
