@@ -24,7 +24,7 @@ async function run() {
   const files = paths.map((path) => ({ name: basename(path), path: resolve(folder, path) }));
   await Promise.all(files.map(({ path }) => access(path)));
   const { recipes: incoming, problems } = await readUploads(files, {});
-  const recipes = incoming.map(({ upload, ...recipe }) => recipe);
+  const recipes = incoming.map(({ upload, name, type, ...rest }) => ({ name, type, ...rest }));
   console.log(JSON.stringify({ recipes, problems }, null, 2));
   return recipes.length > 0 ? 0 : 1;
 }

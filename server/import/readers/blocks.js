@@ -33,5 +33,5 @@ export function readBlocks(blocks, context) {
     listed.push(drafts);
     return [];
   });
-  return [...listed.flat(), ...readDocument(tokens)];
+  return [...listed.flat(), ...readDocument(tokens, context)];
 }

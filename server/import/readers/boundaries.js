@@ -1,8 +1,5 @@
 import { LIMITS } from "../../../src/constants/limits.js";
-import {
-  readIngredientHeading,
-  readIngredientLine,
-} from "../../../src/domain/amounts/ingredientLines.js";
+import { readIngredientHeading } from "../../../src/domain/amounts/ingredientLines.js";
 import { BOLD_LEVEL, isAmountLine, isNumberedStep } from "./tokens.js";
 
 // Finds where each recipe starts in a stream of tokens: at the title above its first section.
@@ -10,10 +7,10 @@ import { BOLD_LEVEL, isAmountLine, isNumberedStep } from "./tokens.js";
 const opensSection = ({ field, value }) =>
   field === "ingredients" || (field === "procedureEn" && (!value || /[ \n]/.test(value)));
 
-function couldBeTitle(token) {
+export function couldBeTitle(token) {
   const { text, level, field, cells, step, list } = token;
   if (field || cells || step || list) return false;
-  if (level < BOLD_LEVEL) return !/^(?:for|para) /i.test(text);
+  if (level < BOLD_LEVEL) return !/^(?:for|para|by) /i.test(text);
   const isShortPhrase =
     text.length <= LIMITS.name && !/[.!?,;]$|: /.test(text) && /\p{L}/u.test(text);
   return (
@@ -21,43 +18,6 @@ function couldBeTitle(token) {
     !readIngredientHeading(text) &&
     Boolean(level || !(isNumberedStep(token) || isAmountLine(token)))
   );
-}
-
-/** Whether a line just above the first amount ("Salt", "For the dough:") is in the list, and no title. */
-function opensList(token, above, below) {
-  if (!above || token.field) return false;
-  if (token.list === "bullet" || readIngredientHeading(token.text)) return true;
-  const hasTitleAbove =
-    couldBeTitle(above) || ["name", "yieldText", "servings"].includes(above.field);
-  return hasTitleAbove && !token.level && !below.afterGap && couldBeTitle(token);
-}
-
-/** Recipes typed without an "Ingredients" line get one above each run of amounts. */
-export function markUnlabelledIngredients(tokens) {
-  if (tokens.some(({ field }) => field === "ingredients")) return tokens;
-  const marked = [];
-  let isInList = false;
-  tokens.forEach((token, index) => {
-    const isAmount = !token.level && isAmountLine(token);
-    if (isAmount && !isInList) {
-      const run = tokens.slice(index, index + 4).filter(isAmountLine);
-      isInList = run.length > 1 && run.some(({ text }) => readIngredientLine(text).unit);
-      const above = [];
-      while (isInList && opensList(marked.at(-1), marked.at(-2), above.at(-1) ?? token))
-        above.push(marked.pop());
-      if (isInList)
-        marked.push({ text: "", row: token.row, field: "ingredients", value: "", isImplied: true });
-      above.reverse().forEach((each) => marked.push(each));
-    } else if (
-      !isAmount &&
-      token.list !== "bullet" &&
-      (token.afterGap || token.level || !couldBeTitle(token))
-    ) {
-      isInList = false;
-    }
-    marked.push(token);
-  });
-  return marked;
 }
 
 /** The title for the section at `end`, among the tokens since the section at `previous`. */
@@ -111,6 +71,15 @@ function findStarts(tokens) {
     if (title !== undefined && (!continues || outranks)) starts.add(title);
     previous = index;
   });
+
+  // Where titles are merely bold, a heading just above one names its chapter.
+  const isBoldTitle = (index) => tokens[index]?.level === BOLD_LEVEL && couldBeTitle(tokens[index]);
+  if ([...starts].some(isBoldTitle)) {
+    const chapters = [...starts].filter(
+      (at) => tokens[at].level < BOLD_LEVEL && isBoldTitle(at + 1),
+    );
+    chapters.forEach((index) => starts.add(index + 1));
+  }
 
   // Other headings of the titles' rank start recipes too, or chapters, which then come out empty.
   const sectionLevels = new Set(tokens.filter(opensSection).map(({ level }) => level));

@@ -1,6 +1,9 @@
-import { markUnlabelledIngredients, splitRecipes } from "./boundaries.js";
+import { splitRecipes } from "./boundaries.js";
 import { addValue, splitIngredientList, startDraft } from "./draft.js";
-import { BOLD_LEVEL, isAmountLine, isNumberedStep } from "./tokens.js";
+import { markUnlabelledIngredients } from "./impliedLists.js";
+import { joinParts } from "./parts.js";
+import { shorten } from "./recipe.js";
+import { BOLD_LEVEL, isAmountLine, isInstruction, isNumberedStep } from "./tokens.js";
 import { readAllergens } from "./values.js";
 
 const BODY_FIELDS = new Set(["ingredients", "procedureEn", "procedureEs"]);
@@ -13,13 +16,10 @@ const MANY_LINE_FIELDS = new Set([
   "storageEs",
 ]);
 
-const INSTRUCTION =
-  /^(?:add|bake|blend|boil|bring|combine|cook|heat|mix|place|pour|preheat|put|shake|simmer|stir|toss|whisk|(?:agreg|cocin|horne|licu|mezcl)(?:a|ar|e)|batir|calentar|hervir) \S+ /i;
-
 const isSentence = (token) =>
   !token.cells &&
   !isAmountLine(token) &&
-  (/[.!]$/.test(token.text) || INSTRUCTION.test(token.text)) &&
+  (/[.!]$/.test(token.text) || isInstruction(token.text)) &&
   !/(?:taste|needed|gusto)\.$/i.test(token.text);
 
 /** Takes a labelled token. Returns the section that the following lines belong to. */
@@ -61,7 +61,8 @@ function readLine(draft, token, section) {
     !token.list &&
     !isAmountLine(token) &&
     !text.endsWith(":");
-  const isProse = token.list !== "bullet" && isSentence({ ...token, text: token.stepText ?? text });
+  const isListed = token.list === "bullet" && !(section.isImplied && token.afterGap);
+  const isProse = !isListed && isSentence({ ...token, text: token.stepText ?? text });
   if (
     !section.hasStepsAhead &&
     !isNumberedList &&
@@ -127,12 +128,16 @@ function readDraft(tokens) {
 }
 
 /** Drafts from a stream of tokens. A title with no recipe under it is a chapter, and is dropped. */
-export function readDocument(tokens) {
-  const drafts = splitRecipes(markUnlabelledIngredients(tokens)).map(readDraft);
+export function readDocument(tokens, context) {
+  const drafts = splitRecipes(joinParts(markUnlabelledIngredients(tokens))).map(readDraft);
   const hasBody = ({ entries, values }) =>
     entries.length > 0 || values.procedureEn || values.procedureEs;
   if (!drafts.some(hasBody)) return [];
-  return drafts.filter(
-    (draft) => hasBody(draft) || draft.values.allergens || draft.values.shelfLifeDays,
-  );
+  return drafts.filter((draft) => {
+    const { name, notes, allergens, shelfLifeDays } = draft.values;
+    if (hasBody(draft) || allergens || shelfLifeDays) return true;
+    // With text under it, it may be a recipe told in prose.
+    if (name && notes) context.report("skippedSection", { title: shorten(name[0]) }, draft.row);
+    return false;
+  });
 }

@@ -37,7 +37,7 @@ export function addValue(draft, field, text, label = "") {
   }
 }
 
-const AMOUNT_START = /^[\d¼-¾⅐-⅞]/;
+const AMOUNT_START = /^(?:\.?\d|[¼-¾⅐-⅞])/;
 
 /** The lines of a cell that lists several ingredients. "1 onion, diced" stays one line. */
 export function splitIngredientList(text) {

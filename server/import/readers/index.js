@@ -1,9 +1,9 @@
-import { extname } from "node:path";
+import { extname, parse } from "node:path";
 import chardet from "chardet";
 import iconv from "iconv-lite";
 import { checkExportedRecipe } from "./book.js";
 import { looksLikeSheet, readDelimited } from "./delimited.js";
-import { cleanText } from "./draft.js";
+import { addValue, cleanText } from "./draft.js";
 import { checkFileSize, checkRecipeCount } from "./guards.js";
 import { readJson } from "./json.js";
 import { Unreadable, describeProblem } from "./problems.js";
@@ -35,7 +35,17 @@ const READERS = new Map([
   ["docx", readWordDocument],
 ]);
 
+/** Many a recipe is named only by its file. Pasted text has no such name. */
+function nameAfterFile(draft, file) {
+  const name = cleanText(parse(file).name).replaceAll("_", " ");
+  if (!/^(?:pasted|untitled|(?:book|document|libro|recipe)s? ?\d*$)/i.test(name))
+    addValue(draft, "name", name);
+}
+
 function recipesOf(drafts, context) {
+  // An untitled sheet of foods and amounts is as likely an order guide.
+  if (drafts.length === 1 && /\.(?:docx|txt|md)$/i.test(context.file))
+    nameAfterFile(drafts[0], context.file);
   if (!drafts.some((draft) => "exported" in draft || draft.values.name))
     throw new Unreadable("noRecipes");
   checkRecipeCount(drafts.length);

@@ -4,7 +4,7 @@ import {
 } from "../../../src/domain/amounts/ingredientLines.js";
 import { parseQuantityOf, takeAmount } from "../../../src/domain/amounts/phrase.js";
 import { findUnit } from "../../../src/domain/amounts/units.js";
-import { oneLine } from "./draft.js";
+import { oneLine, startsWithAmount } from "./draft.js";
 import { isBlank } from "./values.js";
 
 const HAS_NUMBER = /[\d¼-¾⅐-⅞]/;
@@ -38,7 +38,10 @@ function readCells(cells, report) {
     if (/[1-9]/.test(qtyText)) report("unusedValue", { text: written });
     return null;
   }
-  const amount = readAmountCells(qtyText, text("unit"));
+  const isAllInUnit = !qtyText && startsWithAmount(written);
+  const amount = isAllInUnit
+    ? readAmountCells(written, "")
+    : readAmountCells(qtyText, text("unit"));
   if (!amount && (HAS_NUMBER.test(qtyText) || /^[#=]/.test(qtyText))) {
     report("unreadAmount", { text: `${written} ${item}` });
   }
@@ -66,7 +69,8 @@ function readEntry({ heading, line, cells }, report) {
   const text = cells ? (cells.item ?? "") : (line ?? heading);
   if (!/[\p{L}\p{N}]/u.test(text) || isBlank(text.trim())) return null;
   const ingredient = readIngredientLine(text);
-  if (ingredient.qty === null && UNREAD_AMOUNT.test(ingredient.item)) {
+  const isUnread = ({ item }) => UNREAD_AMOUNT.test(item) || takeAmount(item)?.rest === "";
+  if (ingredient.qty === null && isUnread(ingredient)) {
     report("unreadAmount", { text: ingredient.item });
   }
   const beside = cells && readCells(cells, report);

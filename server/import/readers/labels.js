@@ -16,8 +16,9 @@ const LABELS = {
   yieldText: `yield, yields, yield text, recipe yield, total yield, batch yield, yield qty, yield amount,
     yield quantity, makes, batch size, rendimiento, rinde`,
   yieldUnit: "yield unit, yield uom, unidad de rendimiento",
-  servings: `servings, serves, portions, number of portions, number of servings, porciones, raciones,
-    numero de porciones, comensales, pax`,
+  servings: `servings, total servings, serves, portions, number of portions, number of servings, porciones, raciones,
+    numero de porciones, numero de raciones, n raciones, n de raciones, n porciones, no of portions,
+    comensales, pax`,
   shelfLifeDays: `shelf life, shelflife, shelf life days, shelf life in days, shelf life hours, keeps,
     use within, good for, vida util, vida util dias, vida de anaquel, caducidad`,
   storage: `storage, store, storage instructions, storage notes, holding, almacenamiento, almacenaje,
@@ -31,21 +32,25 @@ const LABELS = {
   ingredients: `ingredients, ingredient, ingredient name, ingredient list, recipe ingredient,
     components, component, ingredientes, ingrediente, insumo, insumos`,
   group: "heading, ingredient group, encabezado",
-  qty: "quantity, qty, amount, amt, cantidad, cant",
+  qty: `quantity, quantities, qty, amount, amounts, amt,
+    recipe quantity, recipe qty, recipe amount, quantity used, qty used,
+    amount used, ap quantity, ap qty, ap weight, ep quantity, ep qty, ep weight, gross weight,
+    net weight, cantidad, cant, cantidad bruta, cantidad neta, peso bruto, peso neto`,
   qtyMax: "qty max, quantity max, amount max, max quantity, max amount, cantidad maxima",
-  unit: "unit, units, uom, u m, unit of measure, unit text, unidad, unidades, unidad de medida",
+  unit: `unit, units, uom, u m, unit of measure, unit text, recipe unit, recipe uom, unidad, unidades,
+    ud, un, um, unidad de medida`,
   note: "ingredient note, ingredient notes, nota del ingrediente",
   notes: `notes, note, chef notes, chef s notes, comments, comment, tips, tip, notas, nota,
     observaciones, comentarios, consejos`,
   // Kept at the end of the procedure under their own label.
   extra: `garnish, garnishes, glass, glassware, ice, plating, plateware, presentation, equipment, tools,
-    portion size, serving size, prep time, cook time, total time, decoracion, guarnicion, vaso, copa,
+    portion size, serving size, prep time, cook time, total time, time, decoracion, guarnicion, vaso, copa,
     cristaleria, montaje, presentacion, equipo, tiempo de preparacion, tiempo de coccion`,
   // These mean different things in different sheets.
   item: "item, items, item name, product, producto, articulo",
   preparation: "preparation, prep, preparacion",
   description: "description, descripcion, informacion general",
-  measure: "measure, weight, volume, medida, peso",
+  measure: "measure, measurement, measurements, weight, volume, medida, peso",
   section: "group, section, grupo, seccion",
 };
 
@@ -65,12 +70,19 @@ const SPANISH_FIELDS = {
 const IN_SPANISH = /\b(?:in |en )?(?:spanish|espanol|esp|es)\b/;
 const IN_ENGLISH = /\b(?:in |en )?(?:english|ingles)\b| en$/;
 const BOOKKEEPING =
-  /\b(?:costs?|costing|price|extension|margin|vendor|supplier|sku|id|code|author|date|updated|url|source|tags|images?|photo|costos?|coste|precio|importe|proveedor|codigo|autor|fecha|foto|merma)\b|^(?:sub)?total$/;
+  /\b(?:costs?|costing|price|purchased?|invoice|pack size|compra|extension|margin|vendor|supplier|sku|id|code|author|date|updated|modified|submitted|url|source|tags|images?|photo|costos?|coste|precio|importe|proveedor|codigo|autor|fecha|foto|merma)\b|^(?:sub)?total$/;
 const LONGEST_LABEL = 60;
+// prettier-ignore
+const SPELLINGS = {
+  preperation: "preparation", ingrediant: "ingredient", ingridient: "ingredient", yeild: "yield",
+  proceedure: "procedure", allergin: "allergen", quanity: "quantity", receipe: "recipe",
+};
+const MISSPELT = new RegExp(Object.keys(SPELLINGS).join("|"), "g");
 
 const wordsOf = (text) =>
   foldText(text.replace(/([a-z])([A-Z])/g, "$1 $2"))
     .replace(/[^a-z0-9]+/g, " ")
+    .replace(MISSPELT, (written) => SPELLINGS[written])
     .trim();
 
 /** The field that a label names, "ignore" for costs and the like, or undefined. */

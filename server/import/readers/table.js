@@ -1,43 +1,10 @@
-import { findUnit } from "../../../src/domain/amounts/units.js";
 import { foldText } from "../../../src/utils/text.js";
 import { findHeader, mapColumns } from "./columns.js";
 import { addValue, splitIngredientList, startDraft, startsWithAmount } from "./draft.js";
 import { checkRecipeCount } from "./guards.js";
-import { unitOfLabel } from "./labels.js";
+import { withoutListSyntax } from "./listCells.js";
+import { INGREDIENT_FIELDS, ingredientCells, isCostingRow } from "./rowCells.js";
 import { isBlank, isYes } from "./values.js";
-
-const INGREDIENT_FIELDS = [
-  "ingredients",
-  "group",
-  "qty",
-  "otherQty",
-  "qtyMax",
-  "unit",
-  "itemEs",
-  "note",
-];
-
-export const isTotalRow = (cells) =>
-  /^(?:(?:grand |sub ?)?totale?s?|(?:total|recipe|food|portion|batch)(?: \w+)? cost\b.*|cost per .*|costo? (?:total|por) ?.*):?$/i.test(
-    cells.find(Boolean),
-  );
-
-/** The ingredient cells of a row, by field. A field without a column is undefined. */
-export function ingredientCells(cells, columns) {
-  const found = {};
-  for (const { index, field, label } of columns) {
-    if (!INGREDIENT_FIELDS.includes(field)) continue;
-    const text = cells[index] ?? "";
-    const isBareAmount = /qty$/i.test(field) && text && !/\p{L}/u.test(text);
-    const unit = isBareAmount && findUnit(unitOfLabel(label));
-    found[field] = [found[field], unit ? `${text} ${unit.id}` : text].filter(Boolean).join(", ");
-  }
-  const { ingredients: item, otherQty, ...rest } = found;
-  // With "Weight" beside "Volume", a row fills in whichever suits it, or both.
-  if (otherQty && rest.qty) rest.note = [otherQty, rest.note].filter(Boolean).join(", ");
-  else if (otherQty) rest.qty = otherQty;
-  return { ...rest, item };
-}
 
 /** Where other amounts show that the comma is decimal, "1,250" and "1.250" are no longer in doubt. */
 function settleDecimalCommas(rows, index) {
@@ -115,7 +82,8 @@ export function readTable(allRows, context) {
   const isHeaderAgain = (cells) => header.cells.every((cell, index) => cell === cells[index]);
   const rows = allRows
     .slice(start + 1)
-    .filter(({ cells }) => !isHeaderAgain(cells) && !isTotalRow(cells));
+    .filter(({ cells }) => !isHeaderAgain(cells) && !isCostingRow(cells))
+    .map(({ row, cells }) => ({ row, cells: cells.map(withoutListSyntax) }));
   const columns = mapColumns(header, rows, context);
   const nameIndex = columns.find(({ field }) => field === "name")?.index;
   const layout = detectLayout(rows, columns);

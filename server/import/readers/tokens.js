@@ -1,3 +1,4 @@
+import { LIMITS } from "../../../src/constants/limits.js";
 import { foldText } from "../../../src/utils/text.js";
 import { startsWithAmount } from "./draft.js";
 import { fieldOfLabel } from "./labels.js";
@@ -43,22 +44,31 @@ export function readLabelled(text, isHeading) {
   const field = cardField(label);
   if (field === "procedureEn" && /^ *\d+ ?(?:min|h)\w*\.?$/i.test(value))
     return { field: "extra", label, value };
+  // "Recipe: 16" gives its number in the binder.
+  if (field === "name" && /^ *#?\d+$/.test(value)) return { field: "extra", label, value };
   if (field) return { field, label, value: value.trim() };
   if (value || label.length > 60 || !(isHeading || text.endsWith(":"))) return undefined;
   const words = foldText(label.replace(/\([^()]*\)/g, ""));
   const section = QUALIFIED_SECTIONS.find(([pattern]) => pattern.test(words))?.[1];
-  const isInstruction = /^(?:mix|combine|add|whisk|blend|sift|gather)\b/.test(words);
-  return section && !isInstruction
-    ? { field: section, label, value: "", isQualified: true }
-    : undefined;
+  const isStep = /^(?:mix|combine|add|whisk|blend|sift|gather)\b/.test(words);
+  return section && !isStep ? { field: section, label, value: "", isQualified: true } : undefined;
 }
 
-export function tokensOfLine(line) {
+// "Yield: 4 qt | Shelf life: 3 days", "Makes 4 qt, shelf life 3 days"
+const BETWEEN_FIELDS =
+  /(?:\t| [|·•] |[ ,;.] )\s*(?=[\p{L} ]{2,25}:|(?:shelf life|vida [uú]til|yields?|rinde) \d)/iu;
+
+const isSentence = (text) => text.length > LIMITS.name || /^(?:\S+ +){5}.*\.$/.test(text);
+
+export function tokensOfLine(written) {
+  // Steps typed on in a heading's style are still steps.
+  const line =
+    written.level < BOLD_LEVEL && isSentence(written.text)
+      ? { ...written, level: undefined }
+      : written;
   const { text, level, list } = line;
   if (list === "number") return [line];
-  // "Yield: 4 qt | Shelf life: 3 days"
-  const pieces =
-    text.length < 300 ? text.split(/(?:\t| [|·•] |[ ,;.] )\s*(?=[\p{L} ]{2,25}:)/u) : [];
+  const pieces = text.length < 300 ? text.split(BETWEEN_FIELDS) : [];
   const labelled = pieces.length > 1 ? pieces.map((piece) => readLabelled(piece)) : [];
   if (labelled.length > 0 && labelled.every((each) => each?.value)) {
     return labelled.map((each) => ({ ...line, ...each }));
@@ -72,7 +82,15 @@ export function tokensOfLine(line) {
 }
 
 const NUMBERED_STEP = /^(?:(?:step|paso) \d|\d{1,2}(?:\.-|[.)])(?!\d))/i;
+const TIME_OR_HEAT =
+  /^[\d./ –-]{1,12}(?:(?:min(?:ute|uto)?|hour|hora|hr|second|segundo|degree|grado)s?\b|°)/i;
+const INSTRUCTION =
+  /^(?:\d{1,2}[.)] +)?(?:add|bake|blend|boil|bring|chop|combine|cook|dice|heat|mix|place|pour|preheat|put|saut[eé]|shake|simmer|stir|toss|whisk|(?:agreg|cocin|horne|licu|mezcl)(?:a|ar|e)|batir|calentar|hervir) \S+ /i;
 
 export const isNumberedStep = ({ text, list }) => list === "number" || NUMBERED_STEP.test(text);
 export const isAmountLine = (token) =>
-  !token.field && !isNumberedStep(token) && startsWithAmount(token.text);
+  !token.field &&
+  !isNumberedStep(token) &&
+  startsWithAmount(token.text) &&
+  !TIME_OR_HEAT.test(token.text);
+export const isInstruction = (text) => INSTRUCTION.test(text);

@@ -33,7 +33,8 @@ export function readAllergens(text) {
   if (NOT_CHECKED.test(foldText(text))) return { allergens: null, unread: [] };
   const found = new Set();
   const unread = [];
-  for (const phrase of text.split(/[,;/|\n]/)) {
+  const ticked = /^[☐☑☒]/.test(text) ? text.replace(/☐[^☐☑☒\n]*|[☑☒]/g, ",") : text;
+  for (const phrase of ticked.split(/[,;/|\n]/)) {
     const words = foldText(phrase.replace(/[-_]/g, " "));
     // In a column filled in for each ingredient, some say "none".
     if (NO_ALLERGENS.test(words)) continue;

@@ -1,18 +1,28 @@
 import { DomUtils, parseDocument } from "htmlparser2";
 import mammoth from "mammoth";
 import { readBlocks } from "./blocks.js";
+import { findHeader } from "./columns.js";
 import { cleanText } from "./draft.js";
 import { checkColumnCount, checkRowCount, checkUnpackedSize } from "./guards.js";
-import { BOLD_LEVEL } from "./tokens.js";
+import { BOLD_LEVEL, readLabelled } from "./tokens.js";
 
 const CONVERSION = {
   ignoreEmptyParagraphs: false,
   includeEmbeddedStyleMap: false,
-  // Struck-out text is an old amount that a chef has corrected.
-  styleMap: ["p[style-name='Title'] => h1:fresh", "strike => !", "br[type='page'] => br"],
+  styleMap: [
+    ...["Title", "Recipe Title", "Recipe Name"].map(
+      (name) => `p[style-name='${name}'] => h1:fresh`,
+    ),
+    "p[style-name^='toc'] => !",
+    // Struck-out text is an old amount that a chef has corrected.
+    "strike => !",
+    "br[type='page'] => br",
+  ],
   convertImage: mammoth.images.imgElement(() => ({ src: "" })),
 };
 const LIST_KINDS = { ul: "bullet", ol: "number" };
+
+const isTable = ({ name }) => name === "table";
 
 function textOf(node) {
   if (node.type === "text") return node.data;
@@ -22,16 +32,41 @@ function textOf(node) {
   return /^(?:p|li|br|td|h\d)$/.test(node.name) ? `${text}\n` : text;
 }
 
-function rowsOf(table) {
-  const sections = table.children.flatMap((node) => (node.name === "tr" ? [node] : node.children));
-  return sections.map((row) => ({
-    row: null,
-    cells: row.children.flatMap((cell) => {
-      const length = Number(cell.attribs.colspan) || 1;
-      checkColumnCount(length);
-      return Array.from({ length }, (_, index) => (index ? "" : cleanText(textOf(cell)).trim()));
-    }),
-  }));
+function cellsOf(row) {
+  return row.children.flatMap((cell) => {
+    const length = Number(cell.attribs.colspan) || 1;
+    checkColumnCount(length);
+    return Array.from({ length }, (_, index) => (index ? "" : cleanText(textOf(cell)).trim()));
+  });
+}
+
+/** Templates use a table as a frame, with a list of fields or a whole recipe in one cell. */
+function isFrame(cell) {
+  const [first, ...rest] = textOf(cell)
+    .trim()
+    .split("\n")
+    .map((line) => readLabelled(line.trim()));
+  const opensList = [first, ...rest].some((labelled) => labelled?.field === "ingredients");
+  const listsFields = first?.value && rest.some((labelled) => labelled?.value);
+  return (rest.length > 0 && (opensList || listsFields)) || cell.children.some(isTable);
+}
+
+function blocksOfTable(table, blocksOfNode) {
+  const nodes = table.children.flatMap((node) => (node.name === "tr" ? node : node.children));
+  const rows = nodes.map((node) => ({ row: null, cells: cellsOf(node) }));
+  if (findHeader(rows) >= 0) return [{ rows }];
+  const blocks = [];
+  let open;
+  for (const [index, row] of nodes.entries()) {
+    if (row.children.some(isFrame)) {
+      open = undefined;
+      blocks.push(row.children.flatMap(({ children }) => children).flatMap(blocksOfNode));
+      continue;
+    }
+    if (!open) blocks.push((open = { rows: [] }));
+    open.rows.push(rows[index]);
+  }
+  return blocks.flat();
 }
 
 function linesOf(nodes, style) {
@@ -40,7 +75,7 @@ function linesOf(nodes, style) {
 }
 
 function blocksOf(node) {
-  if (node.name === "table") return [{ rows: rowsOf(node) }];
+  if (isTable(node)) return blocksOfTable(node, blocksOf);
   const list = LIST_KINDS[node.name];
   if (list) {
     return node.children.flatMap(({ children }) => [
