@@ -36,10 +36,10 @@ for (const [title, list] of Object.entries(CARDS)) {
 }
 
 test("two amounts under one header are reported, and neither is chosen", async () => {
-  const result = await read("a.csv", "Name:,Alfredo\nItem,Qty,Price,Qty\ncream,12,48,2");
+  const result = await read("a.csv", "Name:,Alfredo\nItem,Qty,Unit,Qty,Unit\ncream,3,gal,2,qt");
   assert.deepEqual(
-    [result.recipes[0].ingredients[0].qty, codesOf(result)],
-    [null, ["unreadAmount"]],
+    [linesOf(result.recipes[0]), codesOf(result)],
+    [["cream (3, 2 gal, qt)"], ["unreadAmount"]],
   );
 });
 

@@ -53,13 +53,16 @@ function withFields(columns, itemField) {
   const units = columns.filter(({ named }) => named === "unit");
   const amounts = columns.filter(({ named }) => isAmount(named));
   const main = amounts.find(({ label }) => !BEFORE_TRIMMING.test(label)) ?? amounts[0];
-  // A second "Unit" belongs to the price.
+  const isTwin = (other) =>
+    other !== main && other.label === main.label && other.banner === main.banner;
+  // A second "Unit" belongs to the price, unless there is a second "Qty" too.
   const ownUnit = units.find(({ index }) => Math.abs(index - main?.index) === 1) ?? units[0];
 
   function fieldOf(column) {
     if (column.named === itemField) return "ingredients";
     if (amounts.includes(column)) return fieldOfAmount(column, main);
-    if (units.includes(column)) return column === ownUnit ? "unit" : "ignore";
+    if (units.includes(column))
+      return column === ownUnit || amounts.some(isTwin) ? "unit" : "ignore";
     return NOTE_FIELDS.includes(column.named) ? "note" : (column.named ?? "unknown");
   }
 
