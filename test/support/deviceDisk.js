@@ -15,7 +15,6 @@ export function createDisk() {
     beforeWrite: null,
     keysLike: (pattern) => [...disk.rows.keys()].filter((key) => pattern.test(key)),
     usedBytes: () => [...disk.rows.values()].reduce((sum, row) => sum + Buffer.byteLength(row), 0),
-    connect,
   };
   const bytesAt = (key) => Buffer.byteLength(disk.rows.get(key) ?? "");
 
@@ -51,5 +50,5 @@ export function createDisk() {
     };
   }
 
-  return disk;
+  return Object.assign(disk, { connect });
 }

@@ -64,7 +64,7 @@ export function createTablet(serverUrl, { disk = createDisk(), keychain = new Ma
     disk,
     keychain,
     downloads: new Map(),
-    events: new EventEmitter(),
+    events: new EventEmitter().setMaxListeners(0),
     speaker: {},
     line: createLine(serverUrl),
 
