@@ -11,7 +11,7 @@
     - 2 slices Cheddar / Queso cheddar
     - 1 1/2 tbsp Aioli / Alioli
     - 1 oz Pickled Red Onion / Cebolla morada encurtida
-    - Salt, to taste / Sal
+    - Salt, to taste / Sal al gusto
   steps:
     - Season the patty on both sides. / Sazona la carne por los dos lados.
     - Grill over high heat for 4 minutes, turn, add the cheddar and cook to 155°F. / Asa a fuego alto 4 minutos, voltea, pon el queso y cocina hasta 155°F.

@@ -119,7 +119,7 @@
     - 3 ea Shallots / Chalotes
     - 1/4 cup Honey / Miel
     - 5 1/2 cups Olive oil / Aceite de oliva
-    - Salt, to taste / Sal
+    - Salt, to taste / Sal al gusto
   steps:
     - Mince the shallots and soak them in the juice for 15 minutes. / Pica fino los chalotes y remójalos en el jugo 15 minutos.
     - Whisk in the honey, then the oil. / Bate con la miel y luego con el aceite.

@@ -137,7 +137,7 @@ export class Device {
   async setPrinter(mode) {
     await this.tap("Dev panel");
     await this.tap(mode, "radio");
-    await this.tap("Close");
+    await this.page.keyboard.press("Escape");
   }
 
   /** Stops the page's time of day, which then moves only by `pass`. Its timeouts keep running. */

@@ -10,18 +10,17 @@ const WEB_DIRS = { dev: join(ROOT, "dev/dist"), production: join(ROOT, "dist/web
 
 export { expect };
 
+export async function serveApp(entry, provide) {
+  const service = await openService({ webDir: WEB_DIRS[entry] });
+  await provide({ ...service, url: await service.listen() });
+  await service.close();
+}
+
 /** Each worker has a server on PostgreSQL, and each test a newly provisioned organization. */
 export const test = base.extend({
   entry: ["dev", { option: true, scope: "worker" }],
 
-  service: [
-    async ({ entry }, provide) => {
-      const service = await openService({ webDir: WEB_DIRS[entry] });
-      await provide({ ...service, url: await service.listen() });
-      await service.close();
-    },
-    { scope: "worker" },
-  ],
+  service: [({ entry }, provide) => serveApp(entry, provide), { scope: "worker" }],
 
   group: async ({ service }, provide) => provide(await createGroup(service.app)),
 

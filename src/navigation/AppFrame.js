@@ -13,6 +13,7 @@ import { labelDrawing } from "../screens/Labels/labelDrawing.js";
 import { gestureParts } from "../screens/Recipes/gestureParts.js";
 import AlarmBanner from "../screens/Timers/AlarmBanner.js";
 import { isPale } from "../utils/contrast.js";
+import InsetBar from "./InsetBar.js";
 import { DOCUMENT_TITLE, LINKING } from "./linking.js";
 import RootNavigator from "./RootNavigator.js";
 
@@ -25,7 +26,8 @@ function AppFrame() {
   const insets = useSafeAreaInsets();
   const overlays = useOverlays();
   const { background } = useHeaderColors();
-  const topColor = useIsRinging() ? colors.error : background;
+  const isRinging = useIsRinging();
+  const topColor = isRinging ? colors.error : background;
   const [initialState, setInitialState] = useState();
 
   // A cook's parts come in right after the first screen, before the Wi-Fi has a chance to drop.
@@ -43,12 +45,11 @@ function AppFrame() {
   const edges = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: insets.bottom,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <StatusBar style={isPale(topColor) ? "dark" : "light"} />
-      <View style={{ height: insets.top, backgroundColor: topColor }} />
+      <InsetBar height={insets.top} color={topColor} staysBright={isRinging} />
       <View style={[styles.fill, edges, { backgroundColor: colors.surface }]}>
         <AlarmBanner />
         <ErrorBoundary onRecover={startOver}>
@@ -63,6 +64,7 @@ function AppFrame() {
           </NavigationContainer>
         </ErrorBoundary>
       </View>
+      <InsetBar height={insets.bottom} color={colors.surface} />
     </KeyboardAvoidingView>
   );
 }

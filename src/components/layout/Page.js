@@ -20,5 +20,5 @@ export default function Page({ narrow, strips, children, ...props }) {
 const useStyles = themedStyles(({ sizes }) => ({
   scrolled: { flexGrow: 1 },
   content: { flexGrow: 1, padding: sizes.gutter, gap: sizes.gap + 6 },
-  narrow: { width: "100%", maxWidth: 860, alignSelf: "center" },
+  narrow: { width: "100%", maxWidth: 940, alignSelf: "center" },
 }));

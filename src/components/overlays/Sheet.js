@@ -95,7 +95,13 @@ const useStyles = themedStyles(({ colors, sizes, isTablet }) => {
     heading: { paddingLeft: sizes.gutter, paddingRight: sizes.gap, paddingVertical: sizes.gap },
     title: { flex: 1 },
     scroller: { flexGrow: 0 },
-    padded: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter, gap: sizes.gap + 4 },
-    footer: { justifyContent: "flex-end", padding: sizes.gutter, paddingTop: sizes.gap },
+    padded: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gap + 6, gap: sizes.gap + 4 },
+    footer: {
+      borderTopWidth: 1,
+      borderTopColor: colors.outlineVariant,
+      justifyContent: "flex-end",
+      paddingHorizontal: sizes.gutter,
+      paddingVertical: sizes.gap + 4,
+    },
   };
 });

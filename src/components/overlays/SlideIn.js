@@ -1,14 +1,33 @@
 import { useEffect, useState } from "react";
-import { Animated, Platform } from "react-native";
+import { Animated, Platform, StyleSheet, View } from "react-native";
 
 const DISTANCE = 320;
-const MOTION = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== "web" };
+const DURATION_MS = 140;
 
-export default function SlideIn({ style, ...props }) {
+// Both run off the JavaScript thread, which may be busy syncing.
+
+function NativeSlide({ style, ...props }) {
   const [translateX] = useState(() => new Animated.Value(DISTANCE));
   useEffect(() => {
-    Animated.timing(translateX, MOTION).start();
+    Animated.timing(translateX, {
+      toValue: 0,
+      duration: DURATION_MS,
+      useNativeDriver: true,
+    }).start();
     return () => translateX.stopAnimation();
   }, [translateX]);
   return <Animated.View style={[style, { transform: [{ translateX }] }]} {...props} />;
 }
+
+function BrowserSlide({ style, ...props }) {
+  return <View style={[style, styles.sliding]} {...props} />;
+}
+
+export default Platform.select({ web: BrowserSlide, default: NativeSlide });
+
+const styles = StyleSheet.create({
+  sliding: {
+    animationDuration: `${DURATION_MS}ms`,
+    animationKeyframes: [{ from: { transform: `translateX(${DISTANCE}px)` } }],
+  },
+});

@@ -5,8 +5,12 @@ import Stack from "../layout/Stack.js";
 import Tag from "../Tag.js";
 
 /** Every allergen of a roll-up, never a count of some. `detailed` is larger, and names sources. */
-export default function AllergenBadges({ rollUp: { allergens, sources, checked }, detailed }) {
-  const { t, allergen, recipeName } = useWords();
+export default function AllergenBadges({
+  rollUp: { allergens, sources, checked },
+  detailed,
+  language,
+}) {
+  const { t, allergen, recipeName } = useWords(language);
   const size = detailed ? "body" : "small";
   return (
     <Stack wrap gap="tight">

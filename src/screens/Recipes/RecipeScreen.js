@@ -19,18 +19,19 @@ function SpecSheet({ recipe, book, prepItemId }) {
     ({ id, recipeId }) => id === prepItemId && recipeId === recipe.id,
   );
   const scale = useScale(recipe, prepItem?.targetQty);
+  const rollUp = book.allergensOf(recipe);
   const [showsSpanish, setShowsSpanish] = useState(false);
   useEffect(() => screen.holdAwake(), [screen]);
 
   return (
     <>
       <Page testID="spec-sheet" strips={<RecipeAlerts {...{ recipe, prepItem, scale }} />}>
-        <RecipeFacts {...{ recipe, scale }} rollUp={book.allergensOf(recipe)} />
+        <RecipeFacts {...{ recipe, rollUp, scale }} />
         <RecipeMethod {...{ recipe, book, scale }} />
       </Page>
       <RecipeActions {...{ recipe, prepItem }} onSpanish={() => setShowsSpanish(!showsSpanish)} />
       {showsSpanish && recipe.procedureEs !== "" && (
-        <SpanishCard {...{ recipe, scale }} onClose={() => setShowsSpanish(false)} />
+        <SpanishCard {...{ recipe, rollUp, scale }} onClose={() => setShowsSpanish(false)} />
       )}
     </>
   );

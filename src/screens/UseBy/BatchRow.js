@@ -89,7 +89,7 @@ const useStyles = themedStyles(({ colors, sizes, isTablet }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant,
   },
-  label: { flexGrow: 100, flexBasis: isTablet ? 460 : 260, gap: sizes.gap + 4 },
+  label: { flexGrow: 100, flexBasis: isTablet ? 370 : 260, gap: sizes.gap + 4 },
   day: {
     width: sizes.target + sizes.gutter - 4,
     paddingVertical: sizes.gap - 2,

@@ -63,11 +63,6 @@ export default function SaveDialog({ base, content, catalog, earlier, onClose })
           covered={rollUpAllergens(draft, catalog.recipes).allergens}
         />
       )}
-      {changes.length > 0 && (
-        <Card>
-          <ChangeList changes={changes} />
-        </Card>
-      )}
       {spanishInDoubt && (
         <SwitchRow
           flush
@@ -77,12 +72,6 @@ export default function SaveDialog({ base, content, catalog, earlier, onClose })
           onChange={setSpanishConfirmed}
         />
       )}
-      <TextField
-        label={t("editor.changeNote")}
-        maxLength={LIMITS.changeNote}
-        value={changeNote}
-        onChangeText={setChangeNote}
-      />
       <SwitchRow
         flush
         title={t("editor.notify")}
@@ -90,6 +79,17 @@ export default function SaveDialog({ base, content, catalog, earlier, onClose })
         value={notify || mustNotify}
         onChange={setNotify}
       />
+      <TextField
+        label={t("editor.changeNote")}
+        maxLength={LIMITS.changeNote}
+        value={changeNote}
+        onChangeText={setChangeNote}
+      />
+      {changes.length > 0 && (
+        <Card>
+          <ChangeList changes={changes} />
+        </Card>
+      )}
     </Sheet>
   );
 }

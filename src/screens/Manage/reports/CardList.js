@@ -23,7 +23,7 @@ const useStyles = themedStyles(({ sizes }) => ({
   content: { paddingVertical: sizes.gap },
   cell: {
     width: "100%",
-    maxWidth: 860,
+    maxWidth: 940,
     alignSelf: "center",
     paddingHorizontal: sizes.gutter,
     paddingVertical: sizes.gap / 2,

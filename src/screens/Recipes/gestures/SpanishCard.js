@@ -25,7 +25,7 @@ function dragOf(across, down, room, setFrame) {
     );
 }
 
-function FloatingCard({ room, recipe, scale, onClose }) {
+function FloatingCard({ room, recipe, rollUp, scale, onClose }) {
   const { t, recipeName } = useWords("es");
   const { colors } = useTheme();
   const styles = useStyles();
@@ -53,7 +53,7 @@ function FloatingCard({ room, recipe, scale, onClose }) {
         </GestureDetector>
         <IconButton icon="close" label={t("common.close")} onPress={onClose} />
       </View>
-      <SpanishText recipe={recipe} scale={scale} fontSize={fontSizeAt(width)} />
+      <SpanishText {...{ recipe, rollUp, scale }} fontSize={fontSizeAt(width)} />
       <GestureDetector gesture={resize}>
         <View
           testID="spanish-card-corner"

@@ -2,6 +2,7 @@ import { Fragment, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Page from "../../../components/layout/Page.js";
 import Stack from "../../../components/layout/Stack.js";
+import AllergenBadges from "../../../components/recipes/AllergenBadges.js";
 import Note from "../../../components/status/Note.js";
 import Text from "../../../components/Text.js";
 import { splitSteps } from "../../../domain/steps.js";
@@ -9,7 +10,7 @@ import { useWords } from "../../../hooks/useWords.js";
 import StepText from "../sheet/StepText.js";
 import { factorLabel } from "../sheet/useScale.js";
 
-function SpanishText({ recipe, scale, fontSize }) {
+function SpanishText({ recipe, rollUp, scale, fontSize }) {
   const { t, amount, itemName, storage } = useWords("es");
   const sized = { fontSize, lineHeight: fontSize * 1.35 };
   const heading = (text) => (
@@ -51,6 +52,7 @@ function SpanishText({ recipe, scale, fontSize }) {
           </Fragment>
         ))}
       </Stack>
+      <AllergenBadges detailed language="es" rollUp={rollUp} />
       <View style={styles.last}>
         {recipe.storage !== "" && heading(t("fields.storage"))}
         <Text style={sized}>{storage(recipe)}</Text>

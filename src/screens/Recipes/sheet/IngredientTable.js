@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import Text from "../../../components/Text.js";
+import { presentAmount } from "../../../domain/amounts/scale.js";
 import { useWords } from "../../../hooks/useWords.js";
 import MeasureRow from "./MeasureRow.js";
 
 export default function IngredientTable({ recipe: { ingredients, linkedIds }, book, scale }) {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const navigation = useNavigation();
   // A sub recipe that no ingredient names still belongs on the sheet.
   const otherSubs = linkedIds
@@ -20,6 +21,13 @@ export default function IngredientTable({ recipe: { ingredients, linkedIds }, bo
     }));
   const rows = [...ingredients, ...otherSubs];
   if (rows.length === 0) return <Text tone="muted">{t("recipe.noIngredients")}</Text>;
+  // "1 lb" and "+ 4 oz" each get a line, so that no number is ever parted from its unit.
+  const amounts = rows.map((ingredient) =>
+    presentAmount(ingredient, { ...scale, language }).map(({ number, unit }, place) =>
+      `${place > 0 ? "+ " : ""}${number} ${unit}`.trim(),
+    ),
+  );
+  const amountLength = Math.max(0, ...amounts.flat().map((line) => line.length));
 
   return (
     <View>
@@ -31,7 +39,8 @@ export default function IngredientTable({ recipe: { ingredients, linkedIds }, bo
             </Text>
           )}
           <MeasureRow
-            {...{ ingredient, scale }}
+            {...{ ingredient, amountLength }}
+            measure={amounts[index].join("\n")}
             onOpen={
               book.recipes.has(ingredient.recipeId) &&
               (() => navigation.push("Recipe", { id: ingredient.recipeId }))

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import RoundCheck from "../../../components/controls/RoundCheck.js";
 import Touchable from "../../../components/controls/Touchable.js";
@@ -7,14 +7,19 @@ import Icon from "../../../components/Icon.js";
 import Text from "../../../components/Text.js";
 import { useWords } from "../../../hooks/useWords.js";
 import { themedStyles } from "../../../theme.js";
+import { clamp } from "../../../utils/numbers.js";
+
+// Of bold Inter, in ems, with room for fractions.
+const LETTER_WIDTH = 0.6;
 
 /** One ingredient, which a tap ticks off. The name of a sub recipe opens it instead. */
-export default function MeasureRow({ ingredient, scale, onOpen }) {
-  const { amount, itemName } = useWords();
-  const { colors } = useTheme();
+export default function MeasureRow({ ingredient, measure, amountLength, onOpen }) {
+  const { itemName } = useWords();
+  const { colors, sizes } = useTheme();
   const styles = useStyles();
   const [isTicked, setIsTicked] = useState(false);
-  const measure = amount(ingredient, scale);
+  const width =
+    clamp(amountLength, 4, 14) * sizes.text.lead * LETTER_WIDTH * PixelRatio.getFontScale();
 
   const name = (
     <Text
@@ -38,7 +43,7 @@ export default function MeasureRow({ ingredient, scale, onOpen }) {
         style={[styles.part, !onOpen && styles.rest]}
       >
         <RoundCheck checked={isTicked} scale={0.8} />
-        <Text bold size="lead" style={[styles.amount, isTicked && styles.ticked]}>
+        <Text bold size="lead" style={[{ width }, isTicked && styles.ticked]}>
           {measure}
         </Text>
         {!onOpen && name}
@@ -68,7 +73,6 @@ const useStyles = themedStyles(({ colors, sizes }) => ({
     paddingVertical: 6,
   },
   rest: { flex: 1 },
-  amount: { width: sizes.text.lead * 5 },
   name: { flexShrink: 1 },
   ticked: { color: colors.onSurfaceVariant, textDecorationLine: "line-through" },
 }));

@@ -13,7 +13,7 @@ import Fact from "./Fact.js";
 import { factorLabel } from "./useScale.js";
 
 function yieldOf({ yieldText }, scale, language) {
-  if (!yieldText || (scale.factor === 1 && !scale.system)) return yieldText;
+  if (!yieldText || (scale.factor === 1 && !scale.system && language === "en")) return yieldText;
   const unscalable = scale.factor === 1 ? yieldText : `${factorLabel(scale.factor)} ${yieldText}`;
   return scaleYield(yieldText, { ...scale, language }) ?? unscalable;
 }

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
 import ChoiceField from "../../../../components/controls/ChoiceField.js";
 import SwitchRow from "../../../../components/controls/SwitchRow.js";
+import Grid from "../../../../components/layout/Grid.js";
 import { LIMITS } from "../../../../constants/limits.js";
 import { RECIPE_TYPES } from "../../../../constants/recipes.js";
 import { labelNameFrom } from "../../../../domain/recipes.js";
+import { useColumns } from "../../../../hooks/useColumns.js";
 import FormControl from "../../forms/FormControl.js";
 import FormText from "../../forms/FormText.js";
 import SuggestingText from "../../forms/SuggestingText.js";
@@ -11,6 +13,7 @@ import { useScopeOptions } from "../../forms/useLocationOptions.js";
 
 export default function BasicsSection({ form, catalog }) {
   const { t } = useTranslation();
+  const columns = Math.min(2, useColumns(380));
   const scopes = useScopeOptions();
   const field = (name) => ({ control: form.control, name, label: t(`fields.${name}`) });
 
@@ -24,7 +27,7 @@ export default function BasicsSection({ form, catalog }) {
   }
 
   return (
-    <>
+    <Grid columns={columns}>
       <FormText {...field("name")} autoCapitalize="words" onEdit={followName} />
       <FormText {...field("labelName")} counts={LIMITS.labelName} />
       <FormText {...field("nameEs")} />
@@ -45,6 +48,6 @@ export default function BasicsSection({ form, catalog }) {
         title={t("fields.active")}
         detail={t("editor.activeHint")}
       />
-    </>
+    </Grid>
   );
 }
