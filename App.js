@@ -3,11 +3,11 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { loadAsync as loadFonts } from "expo-font";
 import { useLayoutEffect } from "react";
-import { I18nextProvider } from "react-i18next";
 import { Dimensions, useWindowDimensions } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import Waiting from "./src/components/status/Waiting.js";
+import { LanguageProvider } from "./src/context/LanguageContext.js";
 import { ServicesContext } from "./src/context/ServicesContext.js";
 import { createI18n } from "./src/data/i18n.js";
 import { openKitchen, runKitchen } from "./src/data/kitchen.js";
@@ -43,7 +43,7 @@ export function createApp(services) {
     );
 
     return (
-      <I18nextProvider i18n={i18n}>
+      <LanguageProvider i18n={i18n}>
         <ThemeProvider theme={theme}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             {context && (
@@ -55,7 +55,7 @@ export function createApp(services) {
             {error && <Waiting error={{ code: "no_storage" }} onRetry={retry} />}
           </SafeAreaProvider>
         </ThemeProvider>
-      </I18nextProvider>
+      </LanguageProvider>
     );
   };
 }

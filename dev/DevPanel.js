@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import ChoiceField from "../src/components/controls/ChoiceField.js";
 import Touchable from "../src/components/controls/Touchable.js";
+import LabelDots from "../src/components/drawings/LabelDots.js";
 import Row from "../src/components/layout/Row.js";
 import Section from "../src/components/layout/Section.js";
 import Sheet from "../src/components/overlays/Sheet.js";
@@ -10,7 +11,6 @@ import ErrorNote from "../src/components/status/ErrorNote.js";
 import Text from "../src/components/Text.js";
 import { useKitchen, useOverlays, useServices } from "../src/context/ServicesContext.js";
 import { useTask } from "../src/hooks/useTask.js";
-import LabelDots from "../src/screens/Labels/LabelDots.js";
 import { LOGINS, PASSWORD } from "./logins.js";
 
 const MODES = {

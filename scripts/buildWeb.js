@@ -14,6 +14,7 @@ await generateSW({
   globPatterns: ["**/*.{html,js,css,ttf,wav,png,ico}", "manifest.json"],
   globIgnores: [],
   swDest: join(WEB_DIR, "sw.js"),
+  dontCacheBustURLsMatching: /[\da-f]{32}/,
   modifyURLPrefix: { "": "/app/" },
   navigateFallback: "/app/index.html",
   navigateFallbackAllowlist: [/^\/(app(\/[^.]*)?)?(\?.*)?$/],

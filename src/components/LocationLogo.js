@@ -1,6 +1,6 @@
-import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useServices } from "../context/ServicesContext.js";
 import { headerColorsOn } from "../hooks/useHeaderColors.js";
 import { useImageUri } from "../hooks/useImageUri.js";
 import { initialsOf } from "../utils/text.js";
@@ -8,6 +8,7 @@ import Text from "./Text.js";
 
 /** Initials on the location's colour, until and unless its logo has loaded. */
 export default function LocationLogo({ location: { name, color, logoUrl }, size }) {
+  const { Photo } = useServices().views;
   const [loadedUri, setLoadedUri] = useState(null);
   const uploaded = useImageUri(/^\/files\/([\da-f-]{36})$/.exec(logoUrl)?.[1]);
   const uri = /^https?:\/\//i.test(logoUrl) ? logoUrl : uploaded;
@@ -23,13 +24,9 @@ export default function LocationLogo({ location: { name, color, logoUrl }, size 
         </Text>
       )}
       {Boolean(uri) && (
-        <Image
-          source={uri}
-          accessibilityLabel={name}
-          contentFit="contain"
-          onLoad={() => setLoadedUri(uri)}
-          style={[StyleSheet.absoluteFill, !isLoaded && styles.unseen]}
-        />
+        <View style={[StyleSheet.absoluteFill, !isLoaded && styles.unseen]}>
+          <Photo uri={uri} label={name} fit="contain" onLoad={() => setLoadedUri(uri)} />
+        </View>
       )}
     </View>
   );

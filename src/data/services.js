@@ -16,7 +16,7 @@
  * sharing        saveDownload(source), printHtml(html)
  * device         newId(), randomBytes(n), language(), keepAwake(on), announcesSleep,
  *                onWake(cb), onSleep(cb), onNetworkChange(cb)
- * views          the components DatePicker, VideoPlayer and PdfPages
+ * views          the components DatePicker, Photo, VideoPlayer and PdfPages
  */
 
 /** The server's refusal, with its `code` and details. The code is "offline" if it did not answer. */

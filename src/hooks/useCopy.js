@@ -1,9 +1,9 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useKitchen } from "../context/ServicesContext.js";
 import { withWaitingWrites } from "../data/outbox/kinds.js";
 import { openBook } from "../domain/book.js";
+import { useWords } from "./useWords.js";
 
 // One book serves every screen, until the recipes or the language change.
 const books = new WeakMap();
@@ -19,7 +19,7 @@ export const useCopy = (selector) => useStore(useKitchen().localCopy.store, sele
 
 const useItems = (name) => useCopy((copy) => copy.lists[name].items);
 
-export const useBook = () => bookOf(useItems("recipes"), useTranslation().i18n.language);
+export const useBook = () => bookOf(useItems("recipes"), useWords().language);
 
 /** The location's people, by id. */
 export const useStaff = () => useItems("staff");

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { DAY, HOUR, MINUTE } from "../constants/time.js";
 import { dotted } from "../utils/text.js";
 import { useClock } from "./useClock.js";
 import { useCopy } from "./useCopy.js";
 import { useWaitingCount } from "./useOutbox.js";
+import { useWords } from "./useWords.js";
 
 const AGES = [
   [DAY, "sync.daysAgo"],
@@ -13,7 +13,7 @@ const AGES = [
 
 /** "Synced 12 min ago · 3 changes waiting" */
 export function useSyncSummary() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const syncedAt = useCopy((copy) => copy.syncedAt);
   const waiting = useWaitingCount();
   const age = useClock((now) => Math.floor((now - syncedAt) / MINUTE) * MINUTE);

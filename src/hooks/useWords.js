@@ -1,5 +1,5 @@
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { use } from "react";
+import { LanguageContext } from "../context/LanguageContext.js";
 import { amountText } from "../domain/amounts/scale.js";
 import { daysBetween, localNoon, shortDate, weekdayOf } from "../domain/dates.js";
 import { inLanguage, recipeNameIn } from "../domain/spanish.js";
@@ -47,9 +47,13 @@ function wordsFor(t, language) {
   };
 }
 
-/** `t`, and the kitchen's values in words, in the reader's language or a given one. */
-export function useWords(lng) {
-  const { t, i18n } = useTranslation(undefined, lng && { lng });
-  const language = lng ?? i18n.language;
-  return useMemo(() => wordsFor(t, language), [t, language]);
+const byLanguage = {};
+const wordsIn = (i18n, language) =>
+  (byLanguage[language] ??= wordsFor(i18n.getFixedT(language), language));
+
+/** i18next's `t`, and the kitchen's values in words, in the reader's language or a given one. */
+export function useWords(given) {
+  const { i18n, language: readers } = use(LanguageContext);
+  const language = given ?? readers;
+  return wordsIn(i18n, language);
 }

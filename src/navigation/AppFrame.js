@@ -4,12 +4,12 @@ import { memo, useEffect, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { drawings } from "../components/drawings/drawings.js";
 import OverlayHost from "../components/overlays/OverlayHost.js";
 import ErrorBoundary from "../components/status/ErrorBoundary.js";
 import { useOverlays } from "../context/ServicesContext.js";
 import { useHeaderColors } from "../hooks/useHeaderColors.js";
 import { useIsRinging } from "../hooks/useTimers.js";
-import { labelDrawing } from "../screens/Labels/labelDrawing.js";
 import { gestureParts } from "../screens/Recipes/gestureParts.js";
 import AlarmBanner from "../screens/Timers/AlarmBanner.js";
 import { isPale } from "../utils/contrast.js";
@@ -32,7 +32,7 @@ function AppFrame() {
 
   // A cook's parts come in right after the first screen, before the Wi-Fi has a chance to drop.
   useEffect(() => {
-    const preload = () => [labelDrawing, gestureParts].forEach((part) => part.preload());
+    const preload = () => [drawings, gestureParts].forEach((part) => part.preload());
     const timeout = setTimeout(preload, PRELOAD_DELAY_MS);
     return () => clearTimeout(timeout);
   }, []);

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Touchable from "../components/controls/Touchable.js";
@@ -8,6 +7,7 @@ import Text from "../components/Text.js";
 import { useColumns } from "../hooks/useColumns.js";
 import { usePendingUpdates } from "../hooks/useNews.js";
 import { useNextCountdown } from "../hooks/useTimers.js";
+import { useWords } from "../hooks/useWords.js";
 import { themedStyles } from "../theme.js";
 import { dotted } from "../utils/text.js";
 
@@ -20,7 +20,7 @@ const ICONS = {
 };
 
 function Tab({ name, selected, isWide, countdown, badge, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
   const styles = useStyles();
   const color = selected ? colors.primary : colors.onSurfaceVariant;

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../constants/limits.js";
+import { useWords } from "../../hooks/useWords.js";
 import IconButton from "./IconButton.js";
 import TextField from "./TextField.js";
 
 export default function PasswordField({ isNew, ...field }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isShown, setIsShown] = useState(false);
   return (
     <TextField

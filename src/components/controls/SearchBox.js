@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import Icon from "../Icon.js";
 import { useBoxStyles } from "./boxStyles.js";
 import IconButton from "./IconButton.js";
 
 export default function SearchBox({ label, value, onChange, maxLength }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
   const box = useBoxStyles();
   const styles = useStyles();

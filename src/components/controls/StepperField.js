@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
+import { useWords } from "../../hooks/useWords.js";
 import { clamp, wholeNumberIn } from "../../utils/numbers.js";
 import { useBoxStyles } from "./boxStyles.js";
 import Field from "./Field.js";
@@ -7,7 +7,7 @@ import IconButton from "./IconButton.js";
 
 /** A whole number that wet hands can step and dry ones can type. Its value is the typed text. */
 export default function StepperField({ label, value, onChange, min, max, ink, error, style }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useBoxStyles();
   const step = (by) => onChange(String(clamp((parseInt(value, 10) || 0) + by, min, max)));
   const isMistyped = value !== "" && wholeNumberIn(value, min, max) === null;

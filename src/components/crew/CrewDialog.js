@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { useOverlays } from "../../context/ServicesContext.js";
+import { useWords } from "../../hooks/useWords.js";
 import Row from "../layout/Row.js";
 import Sheet from "../overlays/Sheet.js";
 import CrewList from "./CrewList.js";
 import ProveDialog from "./ProveDialog.js";
 
 export default function CrewDialog({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
 
   function prove(personId) {

@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { canUsePin } from "../../data/crew/selectors.js";
 import { useCrew } from "../../hooks/useCrew.js";
+import { useWords } from "../../hooks/useWords.js";
 import { orderByText } from "../../utils/text.js";
 import RoundCheck from "../controls/RoundCheck.js";
 import Row from "../layout/Row.js";
 import Avatar from "./Avatar.js";
 
 export default function CrewList({ onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { people, currentId } = useCrew((crew) => crew);
   return orderByText(people, ({ displayName }) => displayName).map((person) => (
     <Row

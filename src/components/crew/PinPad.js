@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PIN_LENGTH } from "../../data/crew/selectors.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import Touchable from "../controls/Touchable.js";
 import Icon from "../Icon.js";
@@ -12,7 +12,7 @@ const DIGITS = [..."1234567890"];
 
 /** Large keys in place of the system's keyboard. It calls `onEnter` with each full PIN. */
 export default function PinPad({ prompt, error, onEnter }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [typed, setTyped] = useState("");
 

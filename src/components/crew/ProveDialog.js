@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { canUsePin, PIN_TRIES, timeUntilLock } from "../../data/crew/selectors.js";
 import { useCrew } from "../../hooks/useCrew.js";
+import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
 import Sheet from "../overlays/Sheet.js";
 import Note from "../status/Note.js";
@@ -11,7 +11,7 @@ import SignInForm from "./SignInForm.js";
 
 /** Makes a person the current one by PIN or password. Without `personId`, somebody new signs in. */
 export default function ProveDialog({ personId, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { crew } = useKitchen();
   const person = useCrew(({ people }) => people.find(({ id }) => id === personId));
   const [triesLeft, setTriesLeft] = useState(PIN_TRIES - (person?.wrongPins ?? 0));

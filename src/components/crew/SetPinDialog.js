@@ -1,15 +1,15 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { usePerson } from "../../hooks/useCrew.js";
 import { useTask } from "../../hooks/useTask.js";
+import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
 import Sheet from "../overlays/Sheet.js";
 import ErrorNote from "../status/ErrorNote.js";
 import PinPad from "./PinPad.js";
 
 export default function SetPinDialog({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { crew } = useKitchen();
   const { toast } = useOverlays();
   const hasPin = usePerson()?.hasPin;

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useTask } from "../../hooks/useTask.js";
+import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
 import PasswordField from "../controls/PasswordField.js";
 import TextField from "../controls/TextField.js";
@@ -11,7 +11,7 @@ import SetPinDialog from "./SetPinDialog.js";
 
 /** Email and password, or a one-time code and a new password. */
 export default function SignInForm({ knownEmail, language, onDone }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { crew } = useKitchen();
   const overlays = useOverlays();
   const passwordInput = useRef(null);

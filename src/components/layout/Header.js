@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useLocation } from "../../hooks/useCrew.js";
 import { useHeaderColors } from "../../hooks/useHeaderColors.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import SearchBox from "../controls/SearchBox.js";
 import PersonChip from "../crew/PersonChip.js";
@@ -14,7 +14,7 @@ import HeaderButton from "./HeaderButton.js";
 
 /** A tab's header shows the logo. A pushed screen's has Back, and the countdown that it covers. */
 export default function Header({ title, subtitle, search, actions }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { sizes } = useTheme();
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
 import ErrorNote from "../status/ErrorNote.js";
 import { useAsk } from "./QuestionDialog.js";
@@ -6,7 +6,7 @@ import Sheet from "./Sheet.js";
 
 /** Gives a function that asks before typed text is thrown away. */
 export function useConfirmDiscard() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const ask = useAsk();
   return () =>
     ask({
@@ -20,7 +20,7 @@ export function useConfirmDiscard() {
 
 /** A dialog around a small form. `task` is the `useTask` that submits it. */
 export default function FormDialog({ title, task, submit, isDirty, extra, onClose, children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const confirmDiscard = useConfirmDiscard();
 
   async function leave() {

@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { matcherFor } from "../../domain/book.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import { toggled } from "../../utils/collections.js";
 import Button from "../controls/Button.js";
@@ -15,7 +15,7 @@ import Sheet from "./Sheet.js";
 
 /** A searchable list of `{id, title, detail?, alias?}`. It closes with the list of chosen ids. */
 export default function OptionPicker({ title, options, selectedIds = [], multiple, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { sizes } = useTheme();
   const [query, setQuery] = useState("");

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { useOverlays } from "../../context/ServicesContext.js";
+import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
 import Text from "../Text.js";
 import Sheet from "./Sheet.js";
 
 function QuestionDialog({ title, message, content, cancel, confirm, danger, answers, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const choices = answers ?? [
     { title: cancel ?? t("common.cancel"), kind: "outlined", value: false },
     { title: confirm, kind: danger ? "danger" : "filled", value: true },

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useDismissKeys } from "../../hooks/useDismissKeys.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import IconButton from "../controls/IconButton.js";
 import Stack from "../layout/Stack.js";
@@ -21,7 +21,7 @@ export default function Sheet({
   onClose,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const dismiss = () => onClose();
   const focusProps = useDismissKeys(dismiss);

@@ -14,8 +14,8 @@ export default function AllergenBadges({
   const size = detailed ? "body" : "small";
   return (
     <Stack wrap gap="tight">
-      {allergens.map((name) => (
-        <Tag key={name} kind="danger" size={size}>
+      {allergens.map((name, place) => (
+        <Tag key={place} kind="danger" size={size}>
           {allergen(name)}
           {detailed && sources[name].length > 0 && (
             <PlainText style={styles.source}>

@@ -1,16 +1,17 @@
-import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
+import { useServices } from "../../context/ServicesContext.js";
 import { useImageUri } from "../../hooks/useImageUri.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import Touchable from "../controls/Touchable.js";
 import Icon from "../Icon.js";
 import Stack from "../layout/Stack.js";
-import Photo from "./Photo.js";
 
 function Thumbnail({ entry: { kind, fileId }, number, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { Photo } = useServices().views;
   const isVideo = kind === "video";
   const uri = useImageUri(isVideo ? null : fileId);
   return (

@@ -1,19 +1,19 @@
 import { Suspense, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useKitchen, useServices } from "../../context/ServicesContext.js";
 import { useImageUri } from "../../hooks/useImageUri.js";
 import { useIsOffline } from "../../hooks/useIsOffline.js";
 import { useLoaded } from "../../hooks/useLoaded.js";
 import { useIsRinging } from "../../hooks/useTimers.js";
+import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
 import IconButton from "../controls/IconButton.js";
 import Sheet from "../overlays/Sheet.js";
 import Waiting from "../status/Waiting.js";
-import Photo from "./Photo.js";
 
 function FullPhoto({ fileId, label }) {
   const { sync } = useKitchen();
+  const { Photo } = useServices().views;
   const isOffline = useIsOffline();
   const [full, thumbnail] = [useImageUri(fileId, "full"), useImageUri(fileId)];
   if (!full && !thumbnail)
@@ -41,7 +41,7 @@ function Video({ fileId }) {
 
 /** Photos and videos at full size. With `canDelete`, it closes with the entry to delete. */
 export default function MediaViewer({ media, startAt, canDelete, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [index, setIndex] = useState(startAt);
   const entry = media[index];
   const title = t(`mediaKinds.${entry.kind}`, { number: index + 1 });

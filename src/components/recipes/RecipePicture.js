@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { useServices } from "../../context/ServicesContext.js";
 import { useImageUri } from "../../hooks/useImageUri.js";
 import { themedStyles } from "../../theme.js";
 import { hueOf } from "../../utils/hues.js";
 import Icon from "../Icon.js";
-import Photo from "./Photo.js";
 
 const TYPE_ICONS = { prep: "soup-kitchen", plated: "restaurant", cocktail: "local-bar" };
 
@@ -12,6 +12,7 @@ const TYPE_ICONS = { prep: "soup-kitchen", plated: "restaurant", cocktail: "loca
 export default function RecipePicture({ recipe, fileId, size }) {
   const styles = useStyles();
   const { sizes } = useTheme();
+  const { Photo } = useServices().views;
   const uri = useImageUri(fileId);
   const hue = hueOf(recipe.category);
   return (

@@ -1,6 +1,19 @@
 import { Component } from "react";
-import { Translation } from "react-i18next";
+import { useWords } from "../../hooks/useWords.js";
 import EmptyState from "./EmptyState.js";
+
+function Apology({ onRecover }) {
+  const { t } = useWords();
+  return (
+    <EmptyState
+      icon="error-outline"
+      title={t("crash.title")}
+      text={t("crash.text")}
+      action={t("crash.action")}
+      onAction={onRecover}
+    />
+  );
+}
 
 /** Keeps a crash in the screens from taking the timers and their banner with it. */
 export default class ErrorBoundary extends Component {
@@ -16,19 +29,6 @@ export default class ErrorBoundary extends Component {
   };
 
   render() {
-    if (!this.state.hasFailed) return this.props.children;
-    return (
-      <Translation>
-        {(t) => (
-          <EmptyState
-            icon="error-outline"
-            title={t("crash.title")}
-            text={t("crash.text")}
-            action={t("crash.action")}
-            onAction={this.recover}
-          />
-        )}
-      </Translation>
-    );
+    return this.state.hasFailed ? <Apology onRecover={this.recover} /> : this.props.children;
   }
 }

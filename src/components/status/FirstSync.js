@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useKitchen } from "../../context/ServicesContext.js";
+import { useWords } from "../../hooks/useWords.js";
 import Note from "./Note.js";
 import Waiting from "./Waiting.js";
 
 /** Shown in place of a list that this device has never fetched. */
 export default function FirstSync() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { sync } = useKitchen();
   const { isOffline, recipesReceived } = useStore(sync.store);
   return (

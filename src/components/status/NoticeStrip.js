@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { useKitchen } from "../../context/ServicesContext.js";
 import { useNotices } from "../../hooks/useNews.js";
+import { useWords } from "../../hooks/useWords.js";
 import NoticeCard from "../NoticeCard.js";
 import { useAsk } from "../overlays/QuestionDialog.js";
 import Note from "./Note.js";
 
 /** A new notice shows on every screen, since a station's tablet is seldom left on Home. */
 export default function NoticeStrip() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { settings } = useKitchen();
   const ask = useAsk();
   const notices = useNotices();

@@ -1,18 +1,18 @@
-import { useTranslation } from "react-i18next";
 import { useOverlays } from "../../context/ServicesContext.js";
 import { useIsOffline } from "../../hooks/useIsOffline.js";
 import { useRefusedWrites } from "../../hooks/useOutbox.js";
 import { useSyncSummary } from "../../hooks/useSyncSummary.js";
+import { useWords } from "../../hooks/useWords.js";
 import Note from "./Note.js";
 import RefusedWritesDialog from "./RefusedWritesDialog.js";
 
 function OfflineMarker() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return <Note strip kind="neutral" text={`${t("sync.offline")} · ${useSyncSummary()}`} />;
 }
 
 export default function SyncStrip() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   const isOffline = useIsOffline();
   const refused = useRefusedWrites();

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { ALLERGEN_HUE, HUES } from "../../constants/colors.js";
 import { useOverlays } from "../../context/ServicesContext.js";
 import { shelfOn } from "../../domain/batches.js";
@@ -8,6 +7,7 @@ import { useToday } from "../../hooks/useClock.js";
 import { useCopy, useList } from "../../hooks/useCopy.js";
 import { useCrew, useHasRole } from "../../hooks/useCrew.js";
 import { useTimers } from "../../hooks/useTimers.js";
+import { useWords } from "../../hooks/useWords.js";
 import LabelSheet from "../Labels/LabelSheet.js";
 import { useManageDialog } from "../Manage/deferredParts.js";
 
@@ -23,7 +23,7 @@ function shelfDetail(t, { past, today }) {
 }
 
 export function useHomeTiles() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const overlays = useOverlays();
   const openNoticeForm = useManageDialog("NoticeDialog");

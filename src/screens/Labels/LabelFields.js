@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import DateField from "../../components/controls/DateField.js";
 import PickerField from "../../components/controls/PickerField.js";
@@ -10,9 +9,10 @@ import Stack from "../../components/layout/Stack.js";
 import Note from "../../components/status/Note.js";
 import { LIMITS } from "../../constants/limits.js";
 import { useSetting } from "../../hooks/useSetting.js";
+import { useWords } from "../../hooks/useWords.js";
 
 export default function LabelFields({ draft, today, isCustom, isReprint, wasTried }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const recentLabels = useSetting("recentLabels");
   const { fields, set } = draft;
   const requiredIf = (isMissing) => wasTried && isMissing && t("form.required");

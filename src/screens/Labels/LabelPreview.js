@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import Field from "../../components/controls/Field.js";
+import { drawings } from "../../components/drawings/drawings.js";
 import Stack from "../../components/layout/Stack.js";
 import Text from "../../components/Text.js";
 import { WEEKDAY_COLORS } from "../../constants/colors.js";
@@ -10,15 +11,13 @@ import { useModule } from "../../hooks/useLoaded.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
-import LabelDots from "./LabelDots.js";
-import { labelDrawing } from "./labelDrawing.js";
 
 /** The very dots that will print, and the two dates in words. */
 function LabelPreview(label) {
   const { t, language, weekday } = useWords();
   const styles = useStyles();
   const printer = useSetting("printer");
-  const drawing = useModule(labelDrawing).value;
+  const { drawLabel, LabelDots } = useModule(drawings).value ?? {};
   const { widthMm, heightMm } = labelSize(printer.size);
   const { expiresOn } = label;
   const aspectRatio = widthMm / heightMm;
@@ -31,7 +30,7 @@ function LabelPreview(label) {
           aria-label={t("labels.preview")}
           style={[styles.paper, { aspectRatio, width: `${Math.min(100, aspectRatio * 55)}%` }]}
         >
-          {expiresOn && drawing && <LabelDots bitmap={drawing.drawLabel(label, printer)} />}
+          {expiresOn && drawLabel && <LabelDots bitmap={drawLabel(label, printer)} />}
           {!expiresOn && (
             <Text center tone="muted" style={styles.hint}>
               {t("labels.needsDays")}

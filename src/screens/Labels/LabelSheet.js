@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/controls/Button.js";
 import IconButton from "../../components/controls/IconButton.js";
 import Stack from "../../components/layout/Stack.js";
@@ -12,6 +11,7 @@ import { useToday } from "../../hooks/useClock.js";
 import { useColumns } from "../../hooks/useColumns.js";
 import { useCrew, useLocation } from "../../hooks/useCrew.js";
 import { useTask } from "../../hooks/useTask.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import ClockWarning from "./ClockWarning.js";
 import LabelFields from "./LabelFields.js";
@@ -23,7 +23,7 @@ import { usePrinter } from "./usePrinter.js";
 
 /** Prints a recipe's label, a batch's again, or a custom one. It closes with true once printed. */
 export default function LabelSheet({ recipeId, batch, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { actions, settings } = useKitchen();
   const { needsAddress } = useServices().labelPrinter;

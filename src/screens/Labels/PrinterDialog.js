@@ -1,6 +1,5 @@
 import isEqual from "fast-deep-equal";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Button from "../../components/controls/Button.js";
 import ChoiceField from "../../components/controls/ChoiceField.js";
@@ -14,6 +13,7 @@ import { useToday } from "../../hooks/useClock.js";
 import { useLocation, usePerson } from "../../hooks/useCrew.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useTask } from "../../hooks/useTask.js";
+import { useWords } from "../../hooks/useWords.js";
 import { wholeNumberIn } from "../../utils/numbers.js";
 import { dotted } from "../../utils/text.js";
 import PrinterFailure from "./PrinterFailure.js";
@@ -25,7 +25,7 @@ const HOST = /^[\da-z]([\da-z.-]{0,251}[\da-z])?$/i;
 const TEST_ITEM = "Test label";
 
 export default function PrinterDialog({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { settings } = useKitchen();
   const { labelPrinter } = useServices();
   const [person, location, today, print] = [usePerson(), useLocation(), useToday(), usePrinter()];

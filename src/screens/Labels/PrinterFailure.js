@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import Note from "../../components/status/Note.js";
+import { useWords } from "../../hooks/useWords.js";
 
 export default function PrinterFailure({ failure: { cause, mayHavePrinted } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const text = [t(`printerCauses.${cause}`), mayHavePrinted && t("printer.mayHavePrinted")];
   return (
     <Note

@@ -1,16 +1,16 @@
-import { useTranslation } from "react-i18next";
+import { drawings } from "../../components/drawings/drawings.js";
 import { useAsk } from "../../components/overlays/QuestionDialog.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { labelDrawing } from "./labelDrawing.js";
+import { useWords } from "../../hooks/useWords.js";
 
 /** Gives `print(label, copies, settings)`: the printer's result, with `confirmedBy` if it printed. */
 export function usePrinter() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { labelPrinter } = useServices();
   const ask = useAsk();
 
   return async function print(label, copies, settings) {
-    const { drawLabel } = await labelDrawing.load();
+    const { drawLabel } = await drawings.load();
     const result = await labelPrinter.send({
       bitmap: drawLabel(label, settings),
       copies,

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import UnderlineTabs from "../../components/controls/UnderlineTabs.js";
 import Screen from "../../components/layout/Screen.js";
 import { useHasRole } from "../../hooks/useCrew.js";
+import { useWords } from "../../hooks/useWords.js";
 import CatalogList from "./lists/CatalogList.js";
 import LocationList from "./lists/LocationList.js";
 import ToolList from "./lists/ToolList.js";
@@ -12,7 +12,7 @@ const LISTS = { recipes: CatalogList, users: UserList, locations: LocationList, 
 
 /** A manager has the tools. An admin also keeps the recipes, people and locations. */
 export default function ManageScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isAdmin = useHasRole("admin");
   const [chosen, setChosen] = useState("recipes");
   const [query, setQuery] = useState("");

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import ProveDialog from "../../components/crew/ProveDialog.js";
 import Screen from "../../components/layout/Screen.js";
@@ -9,9 +8,10 @@ import EmptyState from "../../components/status/EmptyState.js";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useIsLocked } from "../../hooks/useClock.js";
 import { useCrew, useHasRole } from "../../hooks/useCrew.js";
+import { useWords } from "../../hooks/useWords.js";
 
 function Barrier({ onClose, ...message }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const Frame = onClose ? Sheet : Screen;
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -27,7 +27,7 @@ function Barrier({ onClose, ...message }) {
  * idle, keeping its work. Only use of these parts counts as activity, and not a cook's on recipes.
  */
 export default function Restricted({ role, onClose, children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { crew } = useKitchen();
   const overlays = useOverlays();

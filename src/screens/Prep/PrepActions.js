@@ -1,16 +1,16 @@
-import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 import Button from "../../components/controls/Button.js";
 import Footer from "../../components/layout/Footer.js";
 import { useAsk } from "../../components/overlays/QuestionDialog.js";
 import { useStaffName } from "../../hooks/useStaffName.js";
+import { useWords } from "../../hooks/useWords.js";
 import { groupBy } from "../../utils/collections.js";
 import { useManageDialog } from "../Manage/deferredParts.js";
 import CompletionBar from "./CompletionBar.js";
 
 /** A manager's tools under the prep list. */
 export default function PrepActions({ date, items, isArchived }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isTablet } = useTheme();
   const ask = useAsk();
   const nameOf = useStaffName();

@@ -1,5 +1,4 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import DateField from "../../components/controls/DateField.js";
 import UnderlineTabs from "../../components/controls/UnderlineTabs.js";
 import List from "../../components/layout/List.js";
@@ -9,6 +8,7 @@ import EmptyState from "../../components/status/EmptyState.js";
 import Waiting from "../../components/status/Waiting.js";
 import { useToday } from "../../hooks/useClock.js";
 import { useCrew, useHasRole } from "../../hooks/useCrew.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import CompletionBar from "./CompletionBar.js";
 import PrepActions from "./PrepActions.js";
@@ -16,7 +16,7 @@ import PrepRow from "./PrepRow.js";
 import { usePrepDay } from "./usePrepDay.js";
 
 export default function PrepScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const today = useToday();
   const userId = useCrew((crew) => crew.currentId);

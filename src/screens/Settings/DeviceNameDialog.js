@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import TextField from "../../components/controls/TextField.js";
 import FormDialog from "../../components/overlays/FormDialog.js";
 import { LIMITS } from "../../constants/limits.js";
 import { useKitchen } from "../../context/ServicesContext.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useTask } from "../../hooks/useTask.js";
+import { useWords } from "../../hooks/useWords.js";
 
 export default function DeviceNameDialog({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api, settings } = useKitchen();
   const saved = useSetting("deviceName");
   const [name, setName] = useState(saved);

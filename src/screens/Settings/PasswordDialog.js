@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import PasswordField from "../../components/controls/PasswordField.js";
 import FormDialog from "../../components/overlays/FormDialog.js";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useTask } from "../../hooks/useTask.js";
+import { useWords } from "../../hooks/useWords.js";
 
 export default function PasswordDialog({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const { toast } = useOverlays();
   const [currentPassword, setCurrentPassword] = useState("");

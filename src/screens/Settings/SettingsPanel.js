@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import SwitchRow from "../../components/controls/SwitchRow.js";
 import Avatar from "../../components/crew/Avatar.js";
 import LanguageField from "../../components/crew/LanguageField.js";
@@ -15,13 +14,14 @@ import { useCrew, useHasRole, useIsShared, useLocation, usePerson } from "../../
 import { useIsOffline } from "../../hooks/useIsOffline.js";
 import { useSetting } from "../../hooks/useSetting.js";
 import { useSyncSummary } from "../../hooks/useSyncSummary.js";
+import { useWords } from "../../hooks/useWords.js";
 import { dotted } from "../../utils/text.js";
 import PrinterDialog from "../Labels/PrinterDialog.js";
 import DeviceNameDialog from "./DeviceNameDialog.js";
 import PasswordDialog from "./PasswordDialog.js";
 
 export default function SettingsPanel({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const { crew, settings, sync, timers } = useKitchen();
   const overlays = useOverlays();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/controls/Button.js";
 import { useCardStyles } from "../../components/layout/Card.js";
 import Page from "../../components/layout/Page.js";
@@ -6,9 +5,10 @@ import Screen from "../../components/layout/Screen.js";
 import LocationRow from "../../components/LocationRow.js";
 import { useKitchen } from "../../context/ServicesContext.js";
 import { useLocation, usePerson } from "../../hooks/useCrew.js";
+import { useWords } from "../../hooks/useWords.js";
 
 export default function LocationPickerScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { settings, crew } = useKitchen();
   const { card } = useCardStyles();
   const locations = usePerson()?.locations ?? [];

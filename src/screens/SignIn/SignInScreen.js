@@ -1,7 +1,5 @@
-import { Image } from "expo-image";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { Image, ScrollView } from "react-native";
 import mark from "../../../assets/icons/mark.png";
 import CrewList from "../../components/crew/CrewList.js";
 import LanguageField from "../../components/crew/LanguageField.js";
@@ -13,16 +11,17 @@ import Text from "../../components/Text.js";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useCrew } from "../../hooks/useCrew.js";
 import { useNextCountdown } from "../../hooks/useTimers.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 
 function RunningTimerNote() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const countdown = useNextCountdown();
   return countdown && <Note kind="info" icon="timer" title={t("timers.next", { countdown })} />;
 }
 
 export default function SignInScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { settings } = useKitchen();
   const overlays = useOverlays();
@@ -41,7 +40,7 @@ export default function SignInScreen() {
       contentContainerStyle={styles.content}
     >
       <Stack row>
-        <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        <Image source={mark} aria-hidden style={styles.mark} />
         <Stack gap="none" style={styles.name}>
           <Text role="heading" size="display" tone="inverse">
             {t("app.name")}

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useTheme } from "react-native-paper";
 import Button from "../../components/controls/Button.js";
@@ -8,12 +7,13 @@ import Text from "../../components/Text.js";
 import { useKitchen } from "../../context/ServicesContext.js";
 import { useSettling } from "../../hooks/useSettling.js";
 import { useTimers } from "../../hooks/useTimers.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import SoundWarning from "./SoundWarning.js";
 
 /** Names every finished timer, above whatever else is on the screen. */
 export default function AlarmBanner() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors, isTablet } = useTheme();
   const styles = useStyles();
   const { timers } = useKitchen();

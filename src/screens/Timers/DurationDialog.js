@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import Button from "../../components/controls/Button.js";
@@ -12,6 +11,7 @@ import Sheet from "../../components/overlays/Sheet.js";
 import Text from "../../components/Text.js";
 import { LIMITS } from "../../constants/limits.js";
 import { countdownText } from "../../domain/timers.js";
+import { useWords } from "../../hooks/useWords.js";
 import { wholeNumberIn } from "../../utils/numbers.js";
 
 const PRESET_MINUTES = [1, 2, 3, 4, 5, 8, 10, 15, 20, 30, 45, 60];
@@ -19,7 +19,7 @@ const USUAL_SECONDS = 300;
 
 /** Closes with `{seconds, name}`. It opens on `lastSeconds`, the time last used, if there is one. */
 export default function DurationDialog({ title, action, lastSeconds, asksName, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isTablet } = useTheme();
   const [name, setName] = useState("");
   const [minutesText, setMinutesText] = useState(

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { useStore } from "zustand";
 import Note from "../../components/status/Note.js";
 import { useKitchen, useServices } from "../../context/ServicesContext.js";
+import { useWords } from "../../hooks/useWords.js";
 
 export default function SoundWarning() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { alarm } = useServices();
   const warning = useStore(useKitchen().timers.alarmState, (state) => state.warning);
   if (!warning) return null;

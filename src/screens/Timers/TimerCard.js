@@ -1,16 +1,16 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../components/controls/Button.js";
 import Card from "../../components/layout/Card.js";
 import Stack from "../../components/layout/Stack.js";
 import Text from "../../components/Text.js";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import DurationDialog from "./DurationDialog.js";
 import TimerRing from "./TimerRing.js";
 
 function TimerCard({ timer }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { timers } = useKitchen();
   const overlays = useOverlays();

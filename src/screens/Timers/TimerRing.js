@@ -1,38 +1,31 @@
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useTheme } from "react-native-paper";
-import Svg, { Circle } from "react-native-svg";
+import { drawings } from "../../components/drawings/drawings.js";
 import Text from "../../components/Text.js";
 import { countdownText } from "../../domain/timers.js";
+import { useModule } from "../../hooks/useLoaded.js";
 import { useSecondsLeft } from "../../hooks/useTimers.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
-
-const RING = { cx: 50, cy: 50, r: 46, fill: "none", strokeWidth: 7 };
-const LENGTH = 2 * Math.PI * RING.r;
 
 /** The digits and the ring: all of a timer that a passing second draws again. */
 export default function TimerRing({ timer }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
   const styles = useStyles();
+  const Ring = useModule(drawings).value?.Ring;
   const seconds = useSecondsLeft(timer);
   const [isRinging, isPaused] = [timer.state === "ringing", timer.state === "paused"];
 
   return (
     <View style={styles.dial}>
-      <View aria-hidden style={[StyleSheet.absoluteFill, styles.fromTop]}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100">
-          <Circle {...RING} stroke={isRinging ? colors.onPrimary : colors.primaryContainer} />
-          {!isRinging && (
-            <Circle
-              {...RING}
-              stroke={isPaused ? colors.outline : colors.primary}
-              strokeLinecap="round"
-              strokeDasharray={[(LENGTH * seconds) / timer.totalSec, LENGTH]}
-            />
-          )}
-        </Svg>
-      </View>
+      {Ring && (
+        <Ring
+          share={seconds / timer.totalSec}
+          color={isPaused ? colors.outline : colors.primary}
+          trackColor={isRinging ? colors.onPrimary : colors.primaryContainer}
+        />
+      )}
       <Text
         role="timer"
         bold

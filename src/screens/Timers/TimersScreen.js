@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 import Grid from "../../components/layout/Grid.js";
 import HeaderButton from "../../components/layout/HeaderButton.js";
@@ -8,11 +7,12 @@ import EmptyState from "../../components/status/EmptyState.js";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useColumns } from "../../hooks/useColumns.js";
 import { useTimers } from "../../hooks/useTimers.js";
+import { useWords } from "../../hooks/useWords.js";
 import DurationDialog from "./DurationDialog.js";
 import TimerCard from "./TimerCard.js";
 
 export default function TimersScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isTablet } = useTheme();
   const kitchen = useKitchen();
   const overlays = useOverlays();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../components/controls/Button.js";
 import Footer from "../../components/layout/Footer.js";
 import Page from "../../components/layout/Page.js";
@@ -7,10 +6,11 @@ import NoticeCard from "../../components/NoticeCard.js";
 import EmptyState from "../../components/status/EmptyState.js";
 import { useHasRole } from "../../hooks/useCrew.js";
 import { useNotices } from "../../hooks/useNews.js";
+import { useWords } from "../../hooks/useWords.js";
 import { useManageDialog } from "../Manage/deferredParts.js";
 
 export default function NoticesScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const notices = useNotices();
   const isManager = useHasRole("manager");
   const openNoticeForm = useManageDialog("NoticeDialog");

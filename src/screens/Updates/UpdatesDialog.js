@@ -1,10 +1,10 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import Sheet from "../../components/overlays/Sheet.js";
 import { useKitchen } from "../../context/ServicesContext.js";
 import { useLocation } from "../../hooks/useCrew.js";
 import { usePendingUpdates } from "../../hooks/useNews.js";
 import { useSettling } from "../../hooks/useSettling.js";
+import { useWords } from "../../hooks/useWords.js";
 import UpdateCard from "./UpdateCard.js";
 
 // The rest move up as these are acknowledged.
@@ -12,7 +12,7 @@ const SHOWN_AT_ONCE = 20;
 
 /** Every waiting update, or with `recipeId` only that recipe's. */
 export default function UpdatesDialog({ recipeId, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { actions } = useKitchen();
   const location = useLocation();
   const pending = usePendingUpdates().filter(

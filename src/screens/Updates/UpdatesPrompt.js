@@ -1,15 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import Note from "../../components/status/Note.js";
 import { useOverlays } from "../../context/ServicesContext.js";
 import { usePendingUpdates } from "../../hooks/useNews.js";
+import { useWords } from "../../hooks/useWords.js";
 import UpdatesDialog from "./UpdatesDialog.js";
 
 /** Home's count of waiting updates. Their dialog opens by itself on each visit, and for each new one. */
 export default function UpdatesPrompt() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   const pending = usePendingUpdates();
   const isFocused = useIsFocused();

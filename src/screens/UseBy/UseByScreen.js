@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import HeaderButton from "../../components/layout/HeaderButton.js";
 import List from "../../components/layout/List.js";
 import Screen from "../../components/layout/Screen.js";
@@ -12,6 +11,7 @@ import { useToday } from "../../hooks/useClock.js";
 import { useHasArrived, useList } from "../../hooks/useCopy.js";
 import { useHasRole } from "../../hooks/useCrew.js";
 import { useSettling } from "../../hooks/useSettling.js";
+import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import BatchRow from "./BatchRow.js";
 
@@ -24,7 +24,7 @@ function rowsOf(shelf) {
 }
 
 export default function UseByScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { actions } = useKitchen();
   const { toast } = useOverlays();

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import Footer from "../../../components/layout/Footer.js";
 import HeaderButton from "../../../components/layout/HeaderButton.js";
@@ -9,6 +8,7 @@ import Screen from "../../../components/layout/Screen.js";
 import ErrorNote from "../../../components/status/ErrorNote.js";
 import Note from "../../../components/status/Note.js";
 import { useIsOffline } from "../../../hooks/useIsOffline.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { useSchemaForm } from "../forms/useSchemaForm.js";
 import { checkValues } from "./recipeForm.js";
 import AllergenSection from "./sections/AllergenSection.js";
@@ -23,7 +23,7 @@ import { useLeaveGuard } from "./useLeaveGuard.js";
 import { useRecipeSaving } from "./useRecipeSaving.js";
 
 export default function RecipeEditor({ title, draft, catalog, keepDraft }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const [base, setBase] = useState(draft.base);

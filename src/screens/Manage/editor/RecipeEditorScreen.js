@@ -1,9 +1,9 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { useKitchen } from "../../../context/ServicesContext.js";
 import { BLANK_RECIPE, labelNameFrom } from "../../../domain/recipes.js";
 import { useCrew } from "../../../hooks/useCrew.js";
 import { useLoaded } from "../../../hooks/useLoaded.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { useCatalog } from "../useCatalog.js";
 import WaitingScreen from "../WaitingScreen.js";
 import RecipeEditor from "./RecipeEditor.js";
@@ -33,7 +33,7 @@ async function openDraft({ api, drafts, device }, { userId, draftName, id, copyO
 /** The one editor, for a stored recipe, a new one (`id` is "new") or a duplicate (`copyOf`). */
 export default function RecipeEditorScreen({ route }) {
   const { id, copyOf } = route.params;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const kitchen = useKitchen();
   const userId = useCrew((crew) => crew.currentId);
   const catalog = useCatalog();

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import Card from "../../../components/layout/Card.js";
 import Screen from "../../../components/layout/Screen.js";
@@ -13,6 +12,7 @@ import { changesWithin } from "../../../domain/changes.js";
 import { dateAndTime } from "../../../domain/dates.js";
 import { useRefresh, useServerPages } from "../../../hooks/useServerData.js";
 import { useTask } from "../../../hooks/useTask.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 import CardList from "../reports/CardList.js";
 import { useCatalog } from "../useCatalog.js";
@@ -26,7 +26,7 @@ export default function RecipeHistoryScreen({
   },
   navigation,
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const overlays = useOverlays();
   const ask = useAsk();

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import SwitchRow from "../../../components/controls/SwitchRow.js";
 import TextField from "../../../components/controls/TextField.js";
@@ -11,12 +10,13 @@ import { rollUpAllergens } from "../../../domain/allergens.js";
 import { changesWithin, isSafetyChange } from "../../../domain/changes.js";
 import { hasSameItems } from "../../../domain/recipes.js";
 import { isSpanishBehind } from "../../../domain/spanish.js";
+import { useWords } from "../../../hooks/useWords.js";
 import AllergenField from "../forms/AllergenField.js";
 import AllergenHints from "../forms/AllergenHints.js";
 
 /** The last look before a save: what changes, what must be confirmed, and who is told. */
 export default function SaveDialog({ base, content, catalog, earlier, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [allergens, setAllergens] = useState(content.allergens);
   const [spanishConfirmed, setSpanishConfirmed] = useState(false);
   const [changeNote, setChangeNote] = useState(earlier.changeNote);

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import TextField from "../../../components/controls/TextField.js";
 import FormDialog from "../../../components/overlays/FormDialog.js";
+import { useWords } from "../../../hooks/useWords.js";
 
 /** Closes with the pasted text. */
 export default function PasteDialog({ title, hint, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [text, setText] = useState("");
   return (
     <FormDialog

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import { useAsk } from "../../../components/overlays/QuestionDialog.js";
 import ErrorNote from "../../../components/status/ErrorNote.js";
 import { useTask } from "../../../hooks/useTask.js";
+import { useWords } from "../../../hooks/useWords.js";
 
 export default function RemoveButton({ name, onRemove }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const ask = useAsk();
   const task = useTask(async () => {
     const question = {

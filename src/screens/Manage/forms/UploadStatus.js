@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import Stack from "../../../components/layout/Stack.js";
 import ErrorNote from "../../../components/status/ErrorNote.js";
 import Progress from "../../../components/status/Progress.js";
+import { useWords } from "../../../hooks/useWords.js";
 
 export default function UploadStatus({ upload: { progress, error, cancel }, working }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (progress === null) return <ErrorNote error={error} />;
   const isSent = progress >= 1;
   const label = isSent

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { usePerson } from "../../../hooks/useCrew.js";
+import { useWords } from "../../../hooks/useWords.js";
 
 export function useLocationOptions() {
   return (usePerson()?.locations ?? []).map(({ id, name }) => ({ value: id, title: name }));
@@ -7,7 +7,7 @@ export function useLocationOptions() {
 
 /** Where a recipe is seen: by the whole group, or at one location. */
 export function useScopeOptions() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return [{ value: null, title: t("editor.wholeGroup") }, ...useLocationOptions()];
 }
 

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import ChoiceField from "../../../components/controls/ChoiceField.js";
 import FormDialog from "../../../components/overlays/FormDialog.js";
 import Text from "../../../components/Text.js";
 import { RECIPE_TYPES } from "../../../constants/recipes.js";
 import { importOverridesSchema } from "../../../domain/schemas/recipe.js";
+import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import ShelfLifeField from "../forms/ShelfLifeField.js";
 import SuggestingText from "../forms/SuggestingText.js";
@@ -23,7 +23,7 @@ function check({ shelfLifeDays, ...values }) {
 
 /** Closes with only the fields that were filled in. */
 export default function BulkDialog({ title, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { book } = useCatalog();
   const scopes = useScopeOptions();
   const { form, control, task } = useSchemaForm({ defaultValues: UNSET, check, save: onClose });

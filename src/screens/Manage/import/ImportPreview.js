@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import UnderlineTabs from "../../../components/controls/UnderlineTabs.js";
 import Footer from "../../../components/layout/Footer.js";
@@ -9,6 +8,7 @@ import Progress from "../../../components/status/Progress.js";
 import { useKitchen } from "../../../context/ServicesContext.js";
 import { useRefresh } from "../../../hooks/useServerData.js";
 import { useTask } from "../../../hooks/useTask.js";
+import { useWords } from "../../../hooks/useWords.js";
 import IncomingList from "./IncomingList.js";
 import ProblemList from "./ProblemList.js";
 import { useImportPlan } from "./useImportPlan.js";
@@ -21,7 +21,7 @@ function firstTabOf({ recipes, problems, questions }) {
 
 /** What an import would do. Nothing is saved until the button at its foot. */
 export default function ImportPreview({ first, onEnd }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const refresh = useRefresh();
   const plan = useImportPlan(first);

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Screen from "../../../components/layout/Screen.js";
+import { useWords } from "../../../hooks/useWords.js";
 import ImportPreview from "./ImportPreview.js";
 import ImportStart from "./ImportStart.js";
 
 export default function ImportScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [{ preview, finished }, setStage] = useState({});
   return (
     <Screen title={t("import.title")}>

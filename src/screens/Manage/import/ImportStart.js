@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import Card from "../../../components/layout/Card.js";
 import Page from "../../../components/layout/Page.js";
@@ -10,6 +9,7 @@ import Text from "../../../components/Text.js";
 import { LIMITS } from "../../../constants/limits.js";
 import { useKitchen, useOverlays, useServices } from "../../../context/ServicesContext.js";
 import { ApiError } from "../../../data/services.js";
+import { useWords } from "../../../hooks/useWords.js";
 import PasteDialog from "../forms/PasteDialog.js";
 import UploadStatus from "../forms/UploadStatus.js";
 import { useDownload } from "../forms/useDownload.js";
@@ -18,7 +18,7 @@ import { needsReview, useCatalog } from "../useCatalog.js";
 import PastImports from "./PastImports.js";
 
 export default function ImportStart({ finished, onRead }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const { api } = useKitchen();
   const { pickers } = useServices();

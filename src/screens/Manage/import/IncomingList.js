@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import SearchBox from "../../../components/controls/SearchBox.js";
 import List from "../../../components/layout/List.js";
@@ -8,13 +7,14 @@ import EmptyState from "../../../components/status/EmptyState.js";
 import Note from "../../../components/status/Note.js";
 import { useOverlays } from "../../../context/ServicesContext.js";
 import { matcherFor } from "../../../domain/book.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { themedStyles } from "../../../theme.js";
 import BulkDialog from "./BulkDialog.js";
 import IncomingRow from "./IncomingRow.js";
 
 /** Recipes to tick. A search by name, category or file narrows what the two buttons act on. */
 export default function IncomingList({ recipes, plan, hint }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const overlays = useOverlays();
   const [query, setQuery] = useState("");

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import Row from "../../../components/layout/Row.js";
 import Section from "../../../components/layout/Section.js";
@@ -9,10 +8,11 @@ import { useKitchen } from "../../../context/ServicesContext.js";
 import { dateAndTime } from "../../../domain/dates.js";
 import { useRefresh, useServerData } from "../../../hooks/useServerData.js";
 import { useTask } from "../../../hooks/useTask.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 
 export default function PastImports() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const ask = useAsk();
   const refresh = useRefresh();

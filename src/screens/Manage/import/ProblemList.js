@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 import ChoiceField from "../../../components/controls/ChoiceField.js";
 import Icon from "../../../components/Icon.js";
@@ -6,6 +5,7 @@ import List from "../../../components/layout/List.js";
 import Row from "../../../components/layout/Row.js";
 import Stack from "../../../components/layout/Stack.js";
 import EmptyState from "../../../components/status/EmptyState.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { indexById } from "../../../utils/collections.js";
 import { dotted } from "../../../utils/text.js";
 
@@ -13,7 +13,7 @@ const isError = ({ severity }) => severity === "error";
 
 /** Questions about ambiguous columns, then every problem, those that left something out first. */
 export default function ProblemList({ problems, questions, answers, onAnswer }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
 
   const asking = questions.length > 0 && (

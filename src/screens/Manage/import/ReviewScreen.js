@@ -1,16 +1,16 @@
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
 import Screen from "../../../components/layout/Screen.js";
 import EmptyState from "../../../components/status/EmptyState.js";
 import Waiting from "../../../components/status/Waiting.js";
 import { useKitchen } from "../../../context/ServicesContext.js";
 import { useLoaded } from "../../../hooks/useLoaded.js";
 import { useRefresh } from "../../../hooks/useServerData.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { needsReview, useCatalog } from "../useCatalog.js";
 import ReviewCard from "./ReviewCard.js";
 
 function Queue({ catalog, onLeave }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   // Preps go first, so that a dish meets its sub recipes already checked.
   const [ids] = useState(() =>
@@ -55,7 +55,7 @@ function Queue({ catalog, onLeave }) {
 
 /** Steps through the recipes whose allergens nobody has checked. */
 export default function ReviewScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { book, error, reload } = useCatalog();
   const refresh = useEffectEvent(useRefresh());
   useEffect(() => () => void refresh("catalog"), []);

@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 import IconButton from "../../../components/controls/IconButton.js";
 import List from "../../../components/layout/List.js";
 import EmptyState from "../../../components/status/EmptyState.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { themedStyles } from "../../../theme.js";
 
 /** A list under the pale add button, with room to scroll its last row clear. */
 export default function AddableList({ addLabel, onAdd, empty, ...list }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { colors } = useTheme();
   const styles = useStyles();
   return (

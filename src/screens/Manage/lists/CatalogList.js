@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import Pill from "../../../components/controls/Pill.js";
 import PillStrip from "../../../components/controls/PillStrip.js";
 import EmptyState from "../../../components/status/EmptyState.js";
 import Note from "../../../components/status/Note.js";
 import Waiting from "../../../components/status/Waiting.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { needsReview, useCatalog } from "../useCatalog.js";
 import AddableList from "./AddableList.js";
 import CatalogRow from "./CatalogRow.js";
@@ -19,7 +19,7 @@ const FILTERS = {
 };
 
 export default function CatalogList({ query }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const { book, error, reload } = useCatalog();
   const [filter, setFilter] = useState("all");

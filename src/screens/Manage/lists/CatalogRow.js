@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
 import Row from "../../../components/layout/Row.js";
 import Stack from "../../../components/layout/Stack.js";
@@ -8,9 +7,10 @@ import Tag from "../../../components/Tag.js";
 import Text from "../../../components/Text.js";
 import { calendarDate, shortDate } from "../../../domain/dates.js";
 import { usePerson } from "../../../hooks/useCrew.js";
+import { useWords } from "../../../hooks/useWords.js";
 
 function CatalogRow({ recipe, onOpen }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { sizes } = useTheme();
   const scope = usePerson()?.locations.find(({ id }) => id === recipe.locationId);
   const picture = (

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import Row from "../../../components/layout/Row.js";
 import { useHasRole } from "../../../hooks/useCrew.js";
+import { useWords } from "../../../hooks/useWords.js";
 
 const MANAGER_TOOLS = [
   ["PrintLog", "receipt-long", "printLog.title", "printLog.purpose"],
@@ -19,7 +19,7 @@ const ADMIN_TOOLS = [
 ];
 
 export default function ToolList() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const tools = useHasRole("admin") ? [...MANAGER_TOOLS, ...ADMIN_TOOLS] : MANAGER_TOOLS;
   return (

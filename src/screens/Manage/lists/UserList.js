@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Avatar from "../../../components/crew/Avatar.js";
 import Row from "../../../components/layout/Row.js";
 import Waiting from "../../../components/status/Waiting.js";
@@ -6,12 +5,13 @@ import Tag from "../../../components/Tag.js";
 import { useOverlays } from "../../../context/ServicesContext.js";
 import { matcherFor } from "../../../domain/book.js";
 import { useServerData } from "../../../hooks/useServerData.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 import UserDialog from "../people/UserDialog.js";
 import AddableList from "./AddableList.js";
 
 export default function UserList({ query }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   const { data, error, reload } = useServerData("users");
   if (!data) return <Waiting error={error} onRetry={reload} />;

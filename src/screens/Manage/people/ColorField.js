@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ColorWheel from "react-native-wheel-color-picker";
 import IconButton from "../../../components/controls/IconButton.js";
@@ -7,11 +6,12 @@ import TextField from "../../../components/controls/TextField.js";
 import Stack from "../../../components/layout/Stack.js";
 import { LOCATION_COLORS } from "../../../constants/colors.js";
 import { headerColorsOn } from "../../../hooks/useHeaderColors.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { themedStyles } from "../../../theme.js";
 
 /** A swatch, the wheel or a brand's exact code. `shown` is the value, or a stand-by while it is mistyped. */
 export default function ColorField({ value, shown, error, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [wheelStart, setWheelStart] = useState(null);
   // The wheel reports a rounded colour as it opens, which must not replace a brand's exact one.

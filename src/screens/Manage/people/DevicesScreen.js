@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import List from "../../../components/layout/List.js";
 import Row from "../../../components/layout/Row.js";
@@ -13,11 +12,12 @@ import { dateAndTime } from "../../../domain/dates.js";
 import { useServerData } from "../../../hooks/useServerData.js";
 import { useSetting } from "../../../hooks/useSetting.js";
 import { useTask } from "../../../hooks/useTask.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 import { useLocationName } from "../forms/useLocationOptions.js";
 
 export default function DevicesScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const ask = useAsk();
   const locationName = useLocationName();

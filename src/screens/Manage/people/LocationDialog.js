@@ -1,5 +1,4 @@
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import Card from "../../../components/layout/Card.js";
 import Stack from "../../../components/layout/Stack.js";
@@ -11,6 +10,7 @@ import { useKitchen, useServices } from "../../../context/ServicesContext.js";
 import { locationSchema } from "../../../domain/schemas/people.js";
 import { headerColorsOn } from "../../../hooks/useHeaderColors.js";
 import { useRefresh } from "../../../hooks/useServerData.js";
+import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import FormText from "../forms/FormText.js";
 import UploadStatus from "../forms/UploadStatus.js";
@@ -20,7 +20,7 @@ import { assertFits, MAX_BYTES, useUpload } from "../forms/useUpload.js";
 import ColorField from "./ColorField.js";
 
 export default function LocationDialog({ location, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const { pickers } = useServices();
   const refresh = useRefresh();

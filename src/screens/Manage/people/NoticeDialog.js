@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import ChoiceField from "../../../components/controls/ChoiceField.js";
 import FormDialog from "../../../components/overlays/FormDialog.js";
 import { LIMITS } from "../../../constants/limits.js";
 import { useKitchen, useOverlays } from "../../../context/ServicesContext.js";
 import { noticeSchema } from "../../../domain/schemas/kitchen.js";
 import { useLocation } from "../../../hooks/useCrew.js";
+import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import FormText from "../forms/FormText.js";
 import { useLocationOptions } from "../forms/useLocationOptions.js";
@@ -12,7 +12,7 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 import { useStableId } from "../forms/useStableId.js";
 
 export default function NoticeDialog({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api, sync } = useKitchen();
   const { toast } = useOverlays();
   const id = useStableId();

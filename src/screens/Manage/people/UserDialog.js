@@ -1,5 +1,4 @@
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import ChoiceField from "../../../components/controls/ChoiceField.js";
 import SwitchRow from "../../../components/controls/SwitchRow.js";
@@ -14,6 +13,7 @@ import { userSchema } from "../../../domain/schemas/people.js";
 import { useCrew, useLocation } from "../../../hooks/useCrew.js";
 import { useRefresh } from "../../../hooks/useServerData.js";
 import { useTask } from "../../../hooks/useTask.js";
+import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import FormText from "../forms/FormText.js";
 import { useLocationOptions } from "../forms/useLocationOptions.js";
@@ -21,7 +21,7 @@ import { useSchemaForm } from "../forms/useSchemaForm.js";
 import { useStableId } from "../forms/useStableId.js";
 
 export default function UserDialog({ user, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const ask = useAsk();
   const refresh = useRefresh();

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import DateField from "../../../components/controls/DateField.js";
 import FormDialog from "../../../components/overlays/FormDialog.js";
 import { useKitchen, useOverlays } from "../../../context/ServicesContext.js";
 import { prepItemSchema } from "../../../domain/schemas/kitchen.js";
 import { useLocation } from "../../../hooks/useCrew.js";
+import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import RemoveButton from "../forms/RemoveButton.js";
 import { useSchemaForm } from "../forms/useSchemaForm.js";
@@ -12,7 +12,7 @@ import TaskFields, { BLANK_TASK } from "./TaskFields.js";
 
 /** Edits a prep item, or adds one from whatever `item` already says. */
 export default function PrepItemDialog({ item, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api, sync } = useKitchen();
   const { toast } = useOverlays();
   const id = useStableId(item.id);

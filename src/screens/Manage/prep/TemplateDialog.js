@@ -1,5 +1,4 @@
 import { useFieldArray } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import ChoiceField from "../../../components/controls/ChoiceField.js";
 import Card from "../../../components/layout/Card.js";
@@ -8,6 +7,7 @@ import { useKitchen } from "../../../context/ServicesContext.js";
 import { prepTemplateSchema } from "../../../domain/schemas/kitchen.js";
 import { useLocation } from "../../../hooks/useCrew.js";
 import { useRefresh } from "../../../hooks/useServerData.js";
+import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import FormText from "../forms/FormText.js";
 import RemoveButton from "../forms/RemoveButton.js";
@@ -16,7 +16,7 @@ import { useStableId } from "../forms/useStableId.js";
 import TaskFields, { BLANK_TASK } from "./TaskFields.js";
 
 export default function TemplateDialog({ template = {}, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { api } = useKitchen();
   const refresh = useRefresh();
   const id = useStableId(template.id);

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import Row from "../../../components/layout/Row.js";
 import Tag from "../../../components/Tag.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 
 export default function TemplateRow({ template: { name, items, weekdays }, isUsual, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const days = [...weekdays].sort().map((day) => t(`weekdays.${day}`).slice(0, 3));
   return (
     <Row

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Card from "../../../components/layout/Card.js";
 import Screen from "../../../components/layout/Screen.js";
 import ChangeList from "../../../components/recipes/ChangeList.js";
@@ -7,12 +6,13 @@ import Note from "../../../components/status/Note.js";
 import Text from "../../../components/Text.js";
 import { dateAndTime } from "../../../domain/dates.js";
 import { useServerPages } from "../../../hooks/useServerData.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 import { useLocationName } from "../forms/useLocationOptions.js";
 import CardList from "./CardList.js";
 
 function LocationProgress({ locationId, acknowledged, waiting }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const name = useLocationName()(locationId);
   const deviceOf = ({ deviceName }) => deviceName || t("devices.unnamed");
   const lines = [
@@ -47,7 +47,7 @@ const renderCard = (update) => (
 );
 
 export default function AcknowledgementsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const empty = (
     <EmptyState
       icon="fact-check"

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import UnderlineTabs from "../../../components/controls/UnderlineTabs.js";
 import Page from "../../../components/layout/Page.js";
@@ -12,12 +11,13 @@ import { addDays, startOfDate } from "../../../domain/dates.js";
 import { useToday } from "../../../hooks/useClock.js";
 import { useLocation } from "../../../hooks/useCrew.js";
 import { useServerData } from "../../../hooks/useServerData.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { themedStyles } from "../../../theme.js";
 
 const PERIODS = [7, 30, 90];
 
 export default function DiscardsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [days, setDays] = useState(30);
   const from = startOfDate(addDays(useToday(), 1 - days));

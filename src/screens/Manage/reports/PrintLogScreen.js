@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import DateField from "../../../components/controls/DateField.js";
 import SearchBox from "../../../components/controls/SearchBox.js";
 import HeaderButton from "../../../components/layout/HeaderButton.js";
@@ -14,6 +13,7 @@ import { addDays, startOfDate } from "../../../domain/dates.js";
 import { useToday } from "../../../hooks/useClock.js";
 import { useLocation } from "../../../hooks/useCrew.js";
 import { useServerPages } from "../../../hooks/useServerData.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { themedStyles } from "../../../theme.js";
 import { useDownload } from "../forms/useDownload.js";
 import PrintRow from "./PrintRow.js";
@@ -21,7 +21,7 @@ import PrintRow from "./PrintRow.js";
 const renderItem = ({ item }) => <PrintRow print={item} />;
 
 export default function PrintLogScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const today = useToday();
   const [[first, last], setRange] = useState([addDays(today, -6), today]);

@@ -8,6 +8,9 @@ import { useColumns } from "../../../hooks/useColumns.js";
 import { themedStyles } from "../../../theme.js";
 import RecipeCard from "./RecipeCard.js";
 
+// A new filter then refills the cards on the screen, and mounts none.
+const byPlace = (recipe, place) => String(place);
+
 export default function RecipeGrid({
   book,
   results: { found, namedCount },
@@ -36,6 +39,7 @@ export default function RecipeGrid({
     <List
       data={found}
       filter={filter}
+      keyExtractor={byPlace}
       numColumns={columns}
       renderItem={renderItem}
       ListEmptyComponent={empty}

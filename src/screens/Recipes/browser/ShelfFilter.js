@@ -1,13 +1,13 @@
 import { memo, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import Pill from "../../../components/controls/Pill.js";
 import PillStrip from "../../../components/controls/PillStrip.js";
 import UnderlineTabs from "../../../components/controls/UnderlineTabs.js";
+import { useWords } from "../../../hooks/useWords.js";
 import { hueOf } from "../../../utils/hues.js";
 
 /** Narrows the book to one category or station. */
 function ShelfFilter({ book, shelf: { field, value }, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const values = useMemo(() => book.valuesOf(field), [book, field]);
   const options = ["category", "station"].map((name) => ({
     value: name,

@@ -1,5 +1,4 @@
 import { Suspense, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import IconButton from "../../../components/controls/IconButton.js";
 import Sheet from "../../../components/overlays/Sheet.js";
 import EmptyState from "../../../components/status/EmptyState.js";
@@ -8,11 +7,12 @@ import Waiting from "../../../components/status/Waiting.js";
 import { useKitchen, useServices } from "../../../context/ServicesContext.js";
 import { useBook } from "../../../hooks/useCopy.js";
 import { useLoaded } from "../../../hooks/useLoaded.js";
+import { useWords } from "../../../hooks/useWords.js";
 
 const ZOOMS = [1, 1.5, 2, 3, 4];
 
 export default function PdfSheet({ recipeId, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { files } = useKitchen();
   const { PdfPages } = useServices().views;
   const recipe = useBook().recipes.get(recipeId);

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Section from "../../../components/layout/Section.js";
 import Stack from "../../../components/layout/Stack.js";
@@ -7,13 +6,14 @@ import MediaViewer from "../../../components/recipes/MediaViewer.js";
 import { useOverlays } from "../../../context/ServicesContext.js";
 import { coverFileIdOf } from "../../../domain/recipes.js";
 import { useColumns } from "../../../hooks/useColumns.js";
+import { useWords } from "../../../hooks/useWords.js";
 import IngredientTable from "./IngredientTable.js";
 import ScaleButtons from "./ScaleButtons.js";
 import Steps from "./Steps.js";
 
 /** Ingredients beside the procedure, or above it where the screen is narrow. */
 export default function RecipeMethod({ recipe, book, scale }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   const isWide = useColumns(480) >= 2;
   const { media } = recipe;

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../components/controls/Button.js";
 import { useOverlays } from "../../../context/ServicesContext.js";
 import { amountText } from "../../../domain/amounts/scale.js";
+import { useWords } from "../../../hooks/useWords.js";
 import ScaleDialog from "./ScaleDialog.js";
 import { factorLabel } from "./useScale.js";
 
@@ -13,7 +13,7 @@ function systemsOf({ ingredients }, { liquidOunces }) {
 }
 
 export default function ScaleButtons({ recipe, scale }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   if (recipe.ingredients.every(({ qty }) => qty === null)) return null;
   const systems = systemsOf(recipe, scale);

@@ -1,15 +1,15 @@
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Field from "../../../../components/controls/Field.js";
 import Section from "../../../../components/layout/Section.js";
 import AllergenBadges from "../../../../components/recipes/AllergenBadges.js";
 import { rollUpAllergens } from "../../../../domain/allergens.js";
+import { useWords } from "../../../../hooks/useWords.js";
 import AllergenField from "../../forms/AllergenField.js";
 import AllergenHints from "../../forms/AllergenHints.js";
 import FormControl from "../../forms/FormControl.js";
 
 export default function AllergenSection({ form: { control }, catalog }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [allergens, linkedIds, ingredients] = useWatch({
     control,
     name: ["allergens", "linkedIds", "ingredients"],

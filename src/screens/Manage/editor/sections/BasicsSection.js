@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import ChoiceField from "../../../../components/controls/ChoiceField.js";
 import SwitchRow from "../../../../components/controls/SwitchRow.js";
 import Grid from "../../../../components/layout/Grid.js";
@@ -6,13 +5,14 @@ import { LIMITS } from "../../../../constants/limits.js";
 import { RECIPE_TYPES } from "../../../../constants/recipes.js";
 import { labelNameFrom } from "../../../../domain/recipes.js";
 import { useColumns } from "../../../../hooks/useColumns.js";
+import { useWords } from "../../../../hooks/useWords.js";
 import FormControl from "../../forms/FormControl.js";
 import FormText from "../../forms/FormText.js";
 import SuggestingText from "../../forms/SuggestingText.js";
 import { useScopeOptions } from "../../forms/useLocationOptions.js";
 
 export default function BasicsSection({ form, catalog }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const columns = Math.min(2, useColumns(380));
   const scopes = useScopeOptions();
   const field = (name) => ({ control: form.control, name, label: t(`fields.${name}`) });

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import Button from "../../../../components/controls/Button.js";
 import Section from "../../../../components/layout/Section.js";
 import Stack from "../../../../components/layout/Stack.js";
@@ -6,10 +5,11 @@ import MediaGrid from "../../../../components/recipes/MediaGrid.js";
 import MediaViewer from "../../../../components/recipes/MediaViewer.js";
 import Note from "../../../../components/status/Note.js";
 import { useOverlays, useServices } from "../../../../context/ServicesContext.js";
+import { useWords } from "../../../../hooks/useWords.js";
 import UploadStatus from "../../forms/UploadStatus.js";
 
 export default function FilesSection({ files }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   const { canUseCamera } = useServices().pickers;
   const { media, pdfFileId, mediaUpload, pdfUpload } = files;

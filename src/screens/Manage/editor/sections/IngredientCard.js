@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Button from "../../../../components/controls/Button.js";
 import IconButton from "../../../../components/controls/IconButton.js";
 import Card from "../../../../components/layout/Card.js";
 import Stack from "../../../../components/layout/Stack.js";
 import Text from "../../../../components/Text.js";
+import { useWords } from "../../../../hooks/useWords.js";
 import { themedStyles } from "../../../../theme.js";
 import { dotted } from "../../../../utils/text.js";
 import FormText from "../../forms/FormText.js";
@@ -22,7 +22,7 @@ export default function IngredientCard({
   onLink,
   onRemove,
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const line = `ingredients.${index}`;

@@ -1,6 +1,5 @@
 import { useMemo, useState } from "react";
 import { useFieldArray } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Button from "../../../../components/controls/Button.js";
 import Field from "../../../../components/controls/Field.js";
 import Section from "../../../../components/layout/Section.js";
@@ -8,6 +7,7 @@ import Stack from "../../../../components/layout/Stack.js";
 import { useOverlays } from "../../../../context/ServicesContext.js";
 import { readIngredientLines } from "../../../../domain/amounts/ingredientLines.js";
 import { COMMON_UNITS } from "../../../../domain/amounts/units.js";
+import { useWords } from "../../../../hooks/useWords.js";
 import { unique } from "../../../../utils/collections.js";
 import PasteDialog from "../../forms/PasteDialog.js";
 import { lineValuesOf } from "../recipeForm.js";
@@ -15,7 +15,7 @@ import IngredientCard from "./IngredientCard.js";
 import { useSubRecipePicker } from "./useSubRecipePicker.js";
 
 export default function IngredientsSection({ form, catalog, recipeId }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   const pickSubs = useSubRecipePicker({ form, catalog, recipeId });
   const { fields, append, remove, swap } = useFieldArray({

@@ -1,11 +1,11 @@
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Section from "../../../../components/layout/Section.js";
+import { useWords } from "../../../../hooks/useWords.js";
 import FormText from "../../forms/FormText.js";
 import ShelfLifeField from "../../forms/ShelfLifeField.js";
 
 export default function KeepingSection({ form, base }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { control } = form;
   const {
     field: { ref, value, onChange },

@@ -1,12 +1,12 @@
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import Section from "../../../../components/layout/Section.js";
 import Note from "../../../../components/status/Note.js";
 import { isSpanishBehind } from "../../../../domain/spanish.js";
+import { useWords } from "../../../../hooks/useWords.js";
 import FormText from "../../forms/FormText.js";
 
 export default function ProcedureSection({ form: { control }, base }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [procedureEn, procedureEs] = useWatch({ control, name: ["procedureEn", "procedureEs"] });
   return (
     <Section title={t("fields.procedureEn")}>

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import OptionPicker from "../../../../components/overlays/OptionPicker.js";
 import { useOverlays } from "../../../../context/ServicesContext.js";
 import { linkFault } from "../../../../domain/links.js";
+import { useWords } from "../../../../hooks/useWords.js";
 
 /** Gives a function that offers the preps which the recipe may link, and resolves with the chosen ids. */
 export function useSubRecipePicker({ form, catalog, recipeId }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const overlays = useOverlays();
   return function pick({ multiple }) {
     const parent = { ...form.getValues(), id: recipeId };
