@@ -10,6 +10,7 @@ const OPERATORS = {
   gt: (value, bound) => value !== null && value > bound,
   gte: (value, bound) => value !== null && value >= bound,
   lt: (value, bound) => value !== null && value < bound,
+  startsWith: (value, text) => value.startsWith(text),
   includes: (value, text) => value.includes(text),
   overlaps: (values, others) => values.some((value) => others.includes(value)),
 };

@@ -99,7 +99,9 @@ test("the log filters by time and item, and pages through equal times", async ({
     (await logAt(admin, alder, filter)).items.map(({ itemText }) => itemText).sort();
   assert.deepEqual(await found({ item: "jalapeno" }), ["Jalapeño Relish"]);
   assert.deepEqual(await found({ item: " CREME " }), ["Crème"]);
-  assert.deepEqual(await found({ item: "%" }), ["2% Milk"]);
+  assert.deepEqual(await found({ item: "% m" }), ["2% Milk"]);
+  assert.deepEqual(await found({ item: "%" }), []);
+  assert.deepEqual(await found({ item: "j" }), ["Jalapeño Relish"]);
   assert.deepEqual(await found({ from: 2000, to: 3000 }), ["2% Milk", "Aioli", "Crème"]);
 
   const first = await logAt(admin, alder, { limit: 3 });

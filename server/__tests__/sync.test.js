@@ -80,6 +80,18 @@ test("pages lose nothing when the book changes between them", async ({
   assert.deepEqual([second.removed, second.more, second.reset], [[withdrawn.id], false, false]);
 });
 
+test("a book that nobody has touched for months still pages to its end", async ({
+  app,
+  admin,
+  alder,
+}) => {
+  await addManyRecipes(app, admin, 520);
+  await app.store.db.revisions.remove({ orgId: admin.orgId });
+  const first = await pull(admin, "/recipes", alder);
+  const { items, more, reset } = await pull(admin, "/recipes", alder, first.cursor);
+  assert.deepEqual([items.length, more, reset], [20, false, false]);
+});
+
 test("a cursor that the server cannot vouch for gets a reset", async ({
   admin,
   alder,

@@ -68,10 +68,12 @@ export async function logPrint(change, print) {
 
 export async function readPrintLog(db, orgId, { locationId, from, to, item, before, limit }) {
   const itemKey = foldText(item ?? "");
+  // The index cannot find one or two letters inside a name, only at its start.
+  const match = itemKey.length < 3 ? "startsWith" : "includes";
   const where = {
     locationId,
     printedAt: { ...(from !== undefined && { gte: from }), ...(to !== undefined && { lt: to }) },
-    ...(itemKey && { itemKey: { includes: itemKey } }),
+    ...(itemKey && { itemKey: { [match]: itemKey } }),
   };
   const { rows, ...page } = await readNewestFirst(db.prints, where, "printedAt", { before, limit });
   const names = await namesIn(db, orgId);

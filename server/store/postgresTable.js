@@ -14,6 +14,8 @@ function toColumns(row) {
   return Object.fromEntries(Object.entries(row).map(([key, value]) => [key, toColumn(key, value)]));
 }
 
+const literally = (text) => text.replace(/[\\%_]/g, "\\$&");
+
 const OPERATORS = {
   is: (column, value) => (value === null ? sql`${column} is null` : sql`${column} = ${value}`),
   not: (column, value) => sql`${column} is distinct from ${value}`,
@@ -21,7 +23,8 @@ const OPERATORS = {
   gt: (column, value) => sql`${column} > ${value}`,
   gte: (column, value) => sql`${column} >= ${value}`,
   lt: (column, value) => sql`${column} < ${value}`,
-  includes: (column, text) => sql`${column} like ${`%${text.replace(/[\\%_]/g, "\\$&")}%`}`,
+  startsWith: (column, text) => sql`${column} like ${`${literally(text)}%`}`,
+  includes: (column, text) => sql`${column} like ${`%${literally(text)}%`}`,
   overlaps: (column, values) => sql`${column} && ${values}`,
 };
 

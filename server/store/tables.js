@@ -13,7 +13,7 @@
  *   get(id), first(where), find(where, { fields, orderBy, descending, after, limit })
  *   sum(field, where), insert(rows), put(rows), update(where, values), remove(where)
  *
- * `where` maps a field to a value, or to { in, not, gt, gte, lt, includes, overlaps }.
+ * `where` maps a field to a value, or to { in, not, gt, gte, lt, startsWith, includes, overlaps }.
  * `after` holds the `orderBy` values of the last row seen. Fields ending in "At" are epoch ms.
  */
 

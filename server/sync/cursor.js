@@ -10,9 +10,12 @@ export function cursorAt(organization, locationId, after = []) {
  * Reads a cursor, or gives null for one that this database did not hand out for the location.
  * After a restore the counter climbs through old numbers again, but with other tags.
  */
-export async function vouchForCursor(db, orgId, locationId, text) {
+export async function vouchForCursor(db, organization, locationId, text) {
   const [, revision, tag, cursorLocationId, afterRevision, afterId] = CURSOR.exec(text) ?? [];
   if (cursorLocationId !== locationId) return null;
-  if (!(await db.revisions.first({ orgId, revision: Number(revision), tag }))) return null;
+  const handedOut = { orgId: organization.id, revision: Number(revision), tag };
+  // The latest one stands even when it is so old that housekeeping has cleared its row.
+  const isLatest = handedOut.revision === organization.revision && tag === organization.revisionTag;
+  if (!isLatest && !(await db.revisions.first(handedOut))) return null;
   return { revision: Number(revision), after: afterId && [Number(afterRevision), afterId] };
 }

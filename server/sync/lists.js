@@ -16,12 +16,14 @@ const sentToLocation = ({ orgId, locationId }) => ({
 
 /**
  * The lists of a tablet's copy. `scope` finds the rows that may concern a location, and `itemsOf`
- * keeps those that its cooks may see. The rest are reported as removed.
+ * keeps those that its cooks may see. The rest are reported as removed. `current` spares a first
+ * pull the rows that `itemsOf` would only drop.
  */
 export const SYNCED_LISTS = {
   recipes: {
     path: "/recipes",
     table: "recipes",
+    spansTables: true,
     scope: inOrganization,
     itemsOf: (db, rows, locationId) =>
       presentRecipes(
@@ -32,6 +34,7 @@ export const SYNCED_LISTS = {
   staff: {
     path: "/staff",
     table: "users",
+    spansTables: true,
     scope: inOrganization,
     itemsOf: async (db, rows, locationId) =>
       (await presentUsers(db, rows))
@@ -47,6 +50,7 @@ export const SYNCED_LISTS = {
   batches: {
     path: "/batches",
     table: "batches",
+    current: { status: "open" },
     scope: atLocation,
     itemsOf: (db, rows) => rows.filter((row) => row.status === "open").map(withoutBookkeeping),
   },
