@@ -5,7 +5,7 @@ import { addDays } from "./dates.js";
 export const BATCH_LAPSE_DAYS = 3;
 
 /** What a batch keeps of the print that opened it. */
-export const BATCH_FIELDS = [
+const BATCH_FIELDS = [
   "id",
   "locationId",
   "recipeId",

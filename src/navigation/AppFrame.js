@@ -10,6 +10,7 @@ import ErrorBoundary from "../components/status/ErrorBoundary.js";
 import { useOverlays } from "../context/ServicesContext.js";
 import { useHeaderColors } from "../hooks/useHeaderColors.js";
 import { useIsRinging } from "../hooks/useTimers.js";
+import { useWords } from "../hooks/useWords.js";
 import { gestureParts } from "../screens/Recipes/gestureParts.js";
 import AlarmBanner from "../screens/Timers/AlarmBanner.js";
 import { isPale } from "../utils/contrast.js";
@@ -23,6 +24,7 @@ const AT_HOME = { routes: [{ name: "Tabs" }] };
 /** What surrounds every screen. The alarm's banner lies above the sheets, so none can cover it. */
 function AppFrame() {
   const { colors } = useTheme();
+  const { language } = useWords();
   const insets = useSafeAreaInsets();
   const overlays = useOverlays();
   const { background } = useHeaderColors();
@@ -47,7 +49,7 @@ function AppFrame() {
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView lang={language} behavior="padding" style={styles.fill}>
       <StatusBar style={isPale(topColor) ? "dark" : "light"} />
       <InsetBar height={insets.top} color={topColor} staysBright={isRinging} />
       <View style={[styles.fill, edges, { backgroundColor: colors.surface }]}>

@@ -12,7 +12,7 @@ export function beginUpload(admin, kind, firstBytes) {
   return { body, reply, finish: () => body.end("\r\n--edge--\r\n") };
 }
 
-export async function isReceiving(filesDir) {
+async function isReceiving(filesDir) {
   return (await readdir(filesDir, { recursive: true })).some((path) => path.endsWith("source"));
 }
 

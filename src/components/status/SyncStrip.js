@@ -1,4 +1,5 @@
-import { useOverlays } from "../../context/ServicesContext.js";
+import { useStore } from "zustand";
+import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useIsOffline } from "../../hooks/useIsOffline.js";
 import { useRefusedWrites } from "../../hooks/useOutbox.js";
 import { useSyncSummary } from "../../hooks/useSyncSummary.js";
@@ -15,10 +16,12 @@ export default function SyncStrip() {
   const { t } = useWords();
   const overlays = useOverlays();
   const isOffline = useIsOffline();
+  const hasUnsaved = useStore(useKitchen().records.store, (records) => records.hasUnsaved);
   const refused = useRefusedWrites();
   return (
     <>
       {isOffline && <OfflineMarker />}
+      {hasUnsaved && <Note strip kind="danger" text={t("sync.storageFull")} />}
       {refused.length > 0 && (
         <Note
           strip

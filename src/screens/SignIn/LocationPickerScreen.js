@@ -6,6 +6,7 @@ import LocationRow from "../../components/LocationRow.js";
 import { useKitchen } from "../../context/ServicesContext.js";
 import { useLocation, usePerson } from "../../hooks/useCrew.js";
 import { useWords } from "../../hooks/useWords.js";
+import RunningTimerNote from "./RunningTimerNote.js";
 
 export default function LocationPickerScreen({ navigation }) {
   const { t } = useWords();
@@ -18,6 +19,7 @@ export default function LocationPickerScreen({ navigation }) {
   return (
     <Screen title={t("locations.choose")}>
       <Page narrow>
+        <RunningTimerNote />
         {locations.map((location) => (
           <LocationRow
             key={location.id}

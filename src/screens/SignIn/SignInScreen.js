@@ -10,15 +10,9 @@ import Note from "../../components/status/Note.js";
 import Text from "../../components/Text.js";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useCrew } from "../../hooks/useCrew.js";
-import { useNextCountdown } from "../../hooks/useTimers.js";
 import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
-
-function RunningTimerNote() {
-  const { t } = useWords();
-  const countdown = useNextCountdown();
-  return countdown && <Note kind="info" icon="timer" title={t("timers.next", { countdown })} />;
-}
+import RunningTimerNote from "./RunningTimerNote.js";
 
 export default function SignInScreen() {
   const { t } = useWords();
