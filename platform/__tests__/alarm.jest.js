@@ -1,8 +1,13 @@
-import { AppState, Platform } from "react-native";
+import { AppState, NativeModules, Platform } from "react-native";
 import { createAlarm } from "../alarm";
 import { enterAppState } from "./fakes/appState.js";
 import { isHeardInSilentMode, resetSpeaker, speaker } from "./fakes/audio.js";
-import { AndroidAudioUsage, resetNotifications, system } from "./fakes/notifications.js";
+import {
+  AndroidAudioUsage,
+  AndroidImportance,
+  resetNotifications,
+  system,
+} from "./fakes/notifications.js";
 
 jest.mock("expo-audio", () => require("./fakes/audio.js"));
 jest.mock("react-native-volume-manager", () => require("./fakes/audio.js"));
@@ -29,6 +34,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   jest.spyOn(console, "warn").mockReturnValue();
   AppState.addEventListener.mockClear();
+  NativeModules.VolumeManager = {};
   resetSpeaker();
   resetNotifications();
   alarm = createAlarm();
@@ -67,6 +73,12 @@ test("a cleared alarm stays silent when the system resumes its player", async ()
   await alarm.setRinging(false);
   speaker.player.play();
   expect(speaker.player.playing).toBe(false);
+});
+
+test("clearing leaves the audio session to a video that plays on", async () => {
+  await alarm.setRinging(true);
+  await alarm.setRinging(false);
+  expect(speaker.isSessionActive).toBe(true);
 });
 
 test("an 8 minute timer gets an alert at minute 8, then one every 30 s", async () => {
@@ -145,6 +157,13 @@ test("an unreadable volume neither warns nor stops the alarm", async () => {
   expect([warning, isHeardInSilentMode()]).toEqual([null, true]);
 });
 
+test("a build without the volume module rings, and never calls into its package", async () => {
+  NativeModules.VolumeManager = null;
+  await alarm.setRinging(true);
+  await pass(3);
+  expect([speaker.hasVolumeModule, isHeardInSilentMode()]).toEqual([false, true]);
+});
+
 test("refused notifications are asked for once, and warn until allowed in Settings", async () => {
   system.answer = "denied";
   await alarm.scheduleAlerts([alertIn(60)]);
@@ -156,3 +175,23 @@ test("refused notifications are asked for once, and warn until allowed in Settin
   await pass(0);
   expect(warning).toBe(null);
 });
+
+test("notifications that are permitted but switched off warn", async () => {
+  Object.assign(system, { status: "granted", isSwitchedOff: true });
+  await alarm.scheduleAlerts([alertIn(60)]);
+  expect(warning).toBe("notificationsDenied");
+});
+
+if (Platform.OS === "android") {
+  test.each([
+    [{ importance: AndroidImportance.NONE }, "notificationsDenied"],
+    [{ importance: AndroidImportance.LOW }, "notificationsDenied"],
+    [{ sound: null }, "notificationsDenied"],
+    [{ importance: AndroidImportance.DEFAULT }, null],
+  ])("a channel changed to %j gives the warning %s", async (change, expected) => {
+    await alarm.prepare({ channelName: "Timers" });
+    system.channels.forEach((channel) => Object.assign(channel, change));
+    await alarm.scheduleAlerts([alertIn(60)]);
+    expect(warning).toBe(expected);
+  });
+}

@@ -32,6 +32,21 @@ test("a refusal to keep the screen awake is made good on the next wake", async (
   expect(deactivateKeepAwake).toHaveBeenCalledWith(...activateKeepAwakeAsync.mock.lastCall);
 });
 
+test("a recreated activity is kept awake again, though its tag is still held", async () => {
+  const android = { holdsTag: false, staysOn: false };
+  activateKeepAwakeAsync.mockImplementation(() => {
+    if (!android.holdsTag) Object.assign(android, { holdsTag: true, staysOn: true });
+  });
+  deactivateKeepAwake.mockImplementation(() => {
+    Object.assign(android, { holdsTag: false, staysOn: false });
+  });
+  await device.keepAwake(true);
+  android.staysOn = false;
+  enterAppState("active");
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(android.staysOn).toBe(true);
+});
+
 test("a system prompt over the app is not sleep", () => {
   const heard = [];
   device.onWake(() => heard.push("wake"));

@@ -79,3 +79,8 @@ test("closing the print sheet is no error, and a failed job is", async () => {
   printAsync.mockRejectedValueOnce(new Error("Printing job encountered an error"));
   await expect(printHtml("<p>")).rejects.toThrow("Printing job");
 });
+
+test("a printed page keeps clear of the paper's edge", async () => {
+  await createSharing().printHtml("<p>");
+  expect(printAsync.mock.lastCall[0].margins).toEqual({ top: 45, right: 45, bottom: 45, left: 45 });
+});

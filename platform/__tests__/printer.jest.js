@@ -28,7 +28,6 @@ const emitLater = (id, events) =>
   });
 
 const native = { addListener: jest.fn(), removeListeners: jest.fn() };
-NativeModules.TcpSockets = native;
 
 /** A healthy printer, whose every answer is followed at once by `thenEvents`. */
 function answerStatus(language, thenEvents) {
@@ -40,6 +39,7 @@ function answerStatus(language, thenEvents) {
 }
 
 beforeEach(() => {
+  NativeModules.TcpSockets = native;
   native.connect = jest.fn((id) => emitLater(id, { connect: { connection: {} } }));
   native.write = jest.fn();
   native.end = jest.fn();
@@ -76,4 +76,15 @@ test("a printer that is busy with another tablet is dialled again", async () => 
   );
   expect(await createLabelPrinter().send(jobFor("zpl"))).toEqual({ outcome: "accepted" });
   expect(native.connect).toHaveBeenCalledTimes(2);
+});
+
+test("a build without the TCP module fails the print before it reaches the package", async () => {
+  const warn = jest.spyOn(console, "warn").mockReturnValueOnce();
+  NativeModules.TcpSockets = null;
+  expect(await createLabelPrinter().send(jobFor("zpl"))).toEqual({
+    outcome: "failed",
+    cause: "fault",
+    mayHavePrinted: false,
+  });
+  expect(warn.mock.lastCall.join()).toMatch("no TCP module");
 });

@@ -39,10 +39,14 @@ export async function askToNotify() {
 
 export async function areNotificationsDenied() {
   const { status, granted, ios } = await Notifications.getPermissionsAsync();
-  if (!granted) return status === "denied";
+  // Android can report the permission as granted while the app's notifications are switched off.
+  if (status === "denied") return true;
+  if (!granted) return false;
   if (Platform.OS !== "android") return ios?.allowsSound === false;
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+  if (!channel) return false;
+  // "Silent", one long press away on any alert, lowers the channel without blocking it.
+  return channel.importance < Notifications.AndroidImportance.DEFAULT || !channel.sound;
 }
 
 function schedule({ identifier, at, title, body }) {

@@ -20,7 +20,8 @@ export function createSpeaker(isRinging) {
   async function createPlayer() {
     // Loading the volume module puts iOS in a mode that obeys the silent switch, so it goes first.
     await readVolume();
-    const created = createAudioPlayer(sound);
+    // Otherwise a pause ends the shared iOS session, under the video that resumes on Clear.
+    const created = createAudioPlayer(sound, { keepAudioSessionActive: true });
     created.loop = true;
     // iOS resumes an interrupted player by itself, even if the timer was cleared meanwhile.
     created.addListener("playbackStatusUpdate", ({ playing }) => {

@@ -11,16 +11,20 @@ const AWAKE_TAG = "ninthpan";
 function createKeepAwake() {
   const inOrder = new Mutex();
   let wanted = false;
-  const apply = () =>
-    inOrder
-      .runExclusive(() => (wanted ? activateKeepAwakeAsync : deactivateKeepAwake)(AWAKE_TAG))
-      .catch(reportFailure("change the screen's timeout"));
+  const inTurn = (work) =>
+    inOrder.runExclusive(work).catch(reportFailure("change the screen's timeout"));
 
-  // Android refuses either call while the app has no activity.
-  onWake(apply);
+  // Android refuses either call while the app has no activity. It also skips a tag that it already
+  // holds, though a recreated activity has lost the flag.
+  onWake(() =>
+    inTurn(async () => {
+      await deactivateKeepAwake(AWAKE_TAG);
+      if (wanted) await activateKeepAwakeAsync(AWAKE_TAG);
+    }),
+  );
   return (on) => {
     wanted = on;
-    return apply();
+    return inTurn(() => (wanted ? activateKeepAwakeAsync : deactivateKeepAwake)(AWAKE_TAG));
   };
 }
 

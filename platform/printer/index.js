@@ -1,9 +1,13 @@
+import { NativeModules } from "react-native";
 import { createTcpPrinter } from "./tcpPrinter.js";
 
-export function createLabelPrinter() {
-  // Loaded at first use: importing it throws in a build that lacks its native half, and the rest
+function connect(options) {
+  // Importing it throws in a build that lacks its native half, and Metro makes that fatal. The rest
   // of the app has to work without a printer.
-  return createTcpPrinter({
-    connect: (options) => require("react-native-tcp-socket").createConnection(options),
-  });
+  if (!NativeModules.TcpSockets) throw new Error("This build has no TCP module");
+  return require("react-native-tcp-socket").createConnection(options);
+}
+
+export function createLabelPrinter() {
+  return createTcpPrinter({ connect });
 }

@@ -5,6 +5,7 @@ export const speaker = {};
 export function resetSpeaker() {
   Object.assign(speaker, {
     player: null,
+    isSessionActive: false,
     obeysSilentSwitch: true,
     refusesToPlay: false,
     hasVolumeModule: false,
@@ -27,18 +28,20 @@ export async function setAudioModeAsync({ playsInSilentMode = false, shouldPlayI
   speaker.obeysSilentSwitch = !playsInSilentMode;
 }
 
-export function createAudioPlayer() {
+export function createAudioPlayer(_source, { keepAudioSessionActive = false } = {}) {
   const listeners = [];
   speaker.player = {
     playing: false,
     addListener: (_event, listener) => listeners.push(listener),
     play() {
       if (speaker.refusesToPlay) throw new Error("Session activation failed");
+      speaker.isSessionActive = true;
       this.playing = true;
       listeners.forEach((listener) => listener({ playing: true }));
     },
     pause() {
       this.playing = false;
+      if (!keepAudioSessionActive) speaker.isSessionActive = false;
     },
   };
   return speaker.player;

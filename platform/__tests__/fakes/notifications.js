@@ -1,6 +1,6 @@
 // expo-notifications, with the limits of both systems.
 
-export const AndroidImportance = { NONE: 2, MAX: 7 };
+export const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, MAX: 7 };
 export const AndroidAudioUsage = { ALARM: 4 };
 export const AndroidNotificationVisibility = { PUBLIC: 1 };
 export const SchedulableTriggerInputTypes = { DATE: "date" };
@@ -14,6 +14,7 @@ export function resetNotifications() {
     channels: new Map(),
     status: "undetermined",
     answer: "granted",
+    isSwitchedOff: false,
     prompts: 0,
   });
 }
@@ -28,7 +29,8 @@ export const getPresentedNotificationsAsync = async () =>
   [...system.shown].map((identifier) => ({ request: { identifier } }));
 
 export async function getPermissionsAsync() {
-  return { status: system.status, granted: system.status === "granted", canAskAgain: true };
+  const status = system.isSwitchedOff ? "denied" : system.status;
+  return { status, granted: system.status === "granted", canAskAgain: true };
 }
 
 export async function requestPermissionsAsync() {
