@@ -23,6 +23,7 @@ function securityHeaders(allowedOrigins) {
       directives: {
         // A logo may be a link to any host.
         imgSrc: ["*", "blob:", "data:"],
+        mediaSrc: ["'self'", "blob:"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'"],
         // Would break a server on a restaurant's own network, over plain http.

@@ -5,11 +5,20 @@ import { onWake } from "../device/appState.js";
 import { createWarning } from "./warning.js";
 import { createWatchdog } from "./watchdog.js";
 
+/** Played from memory: a player's range requests spoil the offline cache, and need the network. */
+async function loadSound(audio) {
+  const reply = await fetch(Asset.fromModule(sound).uri);
+  if (!reply.ok) throw new Error(`The server answered ${reply.status}`);
+  const blob = await reply.blob();
+  audio.src ||= URL.createObjectURL(blob);
+}
+
 function appendAudioElement() {
   const audio = document.createElement("audio");
-  Object.assign(audio, { loop: true, preload: "auto", src: Asset.fromModule(sound).uri });
+  audio.loop = true;
   audio.dataset.testid = "alarm-sound";
   document.body.append(audio);
+  loadSound(audio).catch(reportFailure("load the alarm"));
   return audio;
 }
 
@@ -27,6 +36,7 @@ export function createAlarm() {
 
   async function play() {
     try {
+      if (!audio.src) await loadSound(audio);
       if (audio.error) audio.load();
       await audio.play();
       mayPlay = true;
