@@ -5,6 +5,7 @@ import { addLocation } from "../accounts/locations.js";
 import { invalid, Refusal } from "../errors.js";
 import { editedContent } from "../recipes/edit.js";
 import { saveRecipes } from "../recipes/save.js";
+import { doubtingHiddenSubs } from "./hiddenSubs.js";
 import { matchAgainstBook } from "./match.js";
 import { givenFields, updatedContent } from "./merge.js";
 import { parentsFinder } from "./undo.js";
@@ -78,10 +79,10 @@ export async function commitImport(change, id, { incoming, choices, filesByIndex
       ...(await scopeOf(change, recipe, choice, locationIds)),
     };
     const content = match ? updatedContent(match, fields, book) : editedContent(null, fields);
-    drafts.push({ ...content, id: ids[choice.index] });
+    drafts.push({ ...content, id: ids[choice.index], wasExported: Boolean(recipe.id) });
   }
 
-  const saved = await saveRecipes(change, drafts, { note: changeNote });
+  const saved = await saveRecipes(change, doubtingHiddenSubs(drafts, book), { note: changeNote });
   const matched = indexById(matches.filter(Boolean));
   const parentsOf = parentsFinder(new Map([...book, ...indexById(saved)]));
   const items = saved.map(({ id: recipeId, version }) => ({

@@ -1,3 +1,4 @@
+import { splitSteps } from "../../src/domain/steps.js";
 import { groupBy, indexById, unique } from "../../src/utils/collections.js";
 import { foldText } from "../../src/utils/text.js";
 import { findRecipes } from "../recipes/records.js";
@@ -9,6 +10,10 @@ export function foodsKey({ ingredients }) {
   );
   return unique(foods).sort().join();
 }
+
+const amountsKey = ({ ingredients, shelfLifeDays, yieldText }) =>
+  [...ingredients.map(({ qty }) => qty), shelfLifeDays, yieldText].join();
+const stepsKey = ({ procedureEn }) => foldText(splitSteps(procedureEn).join());
 
 /** Gives a test for the recipes that an undo deactivated, and that nobody has touched since. */
 async function leftoverTest(db, orgId) {
@@ -37,6 +42,9 @@ function findNamesakes(incoming, book, locationIds) {
     }
   }
 
+  claimBy([scopeKey, foodsKey, amountsKey, stepsKey]);
+  claimBy([scopeKey, foodsKey, amountsKey]);
+  claimBy([scopeKey, foodsKey, stepsKey]);
   claimBy([scopeKey, foodsKey]);
   claimBy([scopeKey]);
   claimBy([foodsKey]);

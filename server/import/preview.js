@@ -2,6 +2,7 @@ import { isChecked } from "../../src/domain/allergens.js";
 import { pick } from "../../src/utils/collections.js";
 import { foldText } from "../../src/utils/text.js";
 import { editedContent } from "../recipes/edit.js";
+import { doubtingHiddenSubs } from "./hiddenSubs.js";
 import { matchAgainstBook } from "./match.js";
 import { givenFields, updatedContent } from "./merge.js";
 
@@ -21,9 +22,13 @@ const SHOWN_FIELDS = [
 /** What each file gave, with the label name and allergens that saving it would leave. */
 export async function previewImport(db, { id, orgId }, { recipes, problems, questions }) {
   const { book, matches, locationIds } = await matchAgainstBook(db, orgId, recipes);
-  const rows = recipes.map((recipe, index) => {
+  const drafts = recipes.map((recipe, index) => {
     const [match, fields] = [matches[index], givenFields(recipe)];
-    const saved = match ? updatedContent(match, fields, book) : editedContent(null, fields);
+    const content = match ? updatedContent(match, fields, book) : editedContent(null, fields);
+    return { ...content, id: match?.id ?? `new ${index}`, wasExported: Boolean(recipe.id) };
+  });
+  const rows = doubtingHiddenSubs(drafts, book).map((saved, index) => {
+    const [recipe, match] = [recipes[index], matches[index]];
     return {
       ...pick(recipe, SHOWN_FIELDS),
       ...pick(saved, ["labelName", "allergens"]),

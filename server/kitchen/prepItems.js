@@ -65,9 +65,10 @@ export async function savePrepItem(change, id, fields) {
     assertRoomFor((await itemsOn(db, fields.locationId, fields.date)).length + 1);
   }
   const [task] = await checkedTasks(change, fields.locationId, [fields], before ? [before] : []);
-  // Another recipe is other work: no tick made for the old one counts for it.
+  // Another recipe or quantity is other work: no tick made for the old one counts for it.
   const restarted = { ...UNTOUCHED, statusAt: before ? now : null };
-  const progress = before?.recipeId === task.recipeId ? before : restarted;
+  const isSameWork = before?.recipeId === task.recipeId && before.targetQty === task.targetQty;
+  const progress = isSameWork ? before : restarted;
   return storeItem(change, { ...progress, ...task, id, orgId }, !before);
 }
 

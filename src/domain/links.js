@@ -1,4 +1,4 @@
-import { groupBy } from "../utils/collections.js";
+import { groupBy, unique } from "../utils/collections.js";
 
 // `recipes` is always a Map from id to recipe.
 
@@ -56,4 +56,15 @@ export function findLinkConflict(recipe, recipes, usesOf) {
   return recipe.active
     ? { code: "used_elsewhere", recipes: stranded }
     : { code: "used_by_active", recipes: uses.filter((use) => use.active) };
+}
+
+/** A recipe's ingredients and links, once each `{index, sub}` names that ingredient's sub recipe. */
+export function withLinks({ ingredients, linkedIds }, links) {
+  const subIds = new Map(links.map(({ index, sub }) => [index, sub.id]));
+  return {
+    linkedIds: unique([...linkedIds, ...subIds.values()]),
+    ingredients: ingredients.map((ingredient, index) =>
+      subIds.has(index) ? { ...ingredient, recipeId: subIds.get(index) } : ingredient,
+    ),
+  };
 }

@@ -13,6 +13,15 @@ export function splitSteps(procedureText) {
     .filter(Boolean);
 }
 
+/** A line that says only "Notes:" ends the steps. What follows it is neither numbered nor timed. */
+export function splitProcedure(procedureText) {
+  const lines = splitSteps(procedureText);
+  const end = lines.findIndex((line) => /^not[ae]s:$/i.test(line));
+  return end < 0
+    ? { steps: lines, notes: [] }
+    : { steps: lines.slice(0, end), notes: lines.slice(end + 1) };
+}
+
 // prettier-ignore
 const SPOKEN_NUMBERS = {
   "three quarters of an": 0.75, "a quarter of an": 0.25, "quarter of an": 0.25, "half an": 0.5, "half a": 0.5, "a half": 0.5,

@@ -1,5 +1,6 @@
 import { ALLERGENS } from "../constants/recipes.js";
 import { foldText } from "../utils/text.js";
+import { linkFault } from "./links.js";
 
 // An admin confirms every suggestion, so a food is listed when it usually holds the allergen.
 // Words are folded and singular; an underscore stands for a space.
@@ -16,17 +17,17 @@ const ALLERGEN_WORDS = {
     bocconcini stracciatella reblochon boursin velveeta quark skyr milkshake creamed cheesy margarine
     margarina shortbread pound_cake brisee streusel mousse sherbet fondue crepe pancake waffle
     green_goddess rumchata amarula panna natilla flan`,
-  egg: `egg yolk albumen mayonnaise mayo kewpie aioli hollandaise bearnaise remoulade tartar_sauce
+  egg: `egg yolk albumen mayonn?aise mayo kewpie aioli hollandaise bearnaise remoulade tartar_sauce
     caesar ranch thousand_island meringue custard anglaise pastry_cream lemon_curd sabayon zabaglione
     eggnog advocaat brioche challah ladyfinger macaron fresh_pasta wonton huevo yema clara mayonesa
     alioli merengue rompope flan eggwash eggwhite 1000_island russian_dressing
     louie_dressing green_goddess blue_cheese_dressing gribiche rouille avgolemono coleslaw pound_cake
     biscotti amaretti crepe pancake waffle mousse nougat royal_icing marshmallow_fluff gnocchi
     tagliatelle pappardelle ravioli tortellini surimi natilla`,
-  fish: `fish anchovy anchovies worcestershire caesar dashi bonito katsuobushi nam_pla nuoc_mam
-    nuoc_cham garum colatura salmon lox gravlax tuna ahi cod codfish haddock halibut hake pollock sole
-    flounder fluke turbot bass branzino bream snapper grouper mahi tilapia catfish swordfish monkfish
-    whitefish bluefish rockfish redfish trout arctic_char mackerel sardine herring hamachi yellowtail
+  fish: `(?!shell|cra[wy]|cuttle|jelly|star|sel)[a-z]*fish anchovy anchovies worcestershire caesar dashi bonito katsuobushi nam_pla nuoc_mam
+    nuoc_cham garum colatura salmon lox gravlax tuna ahi cod haddock halibut hake pollock sole
+    flounder fluke turbot bass branzino bream snapper grouper mahi tilapia
+    trout arctic_char mackerel sardine herring hamachi yellowtail
     eel unagi perch pike walleye skate sturgeon caviar roe tobiko masago ikura bottarga surimi
     imitation_crab pescado pez anchoa boqueron atun bacalao trucha merluza robalo mero pargo
     huachinango mojarra corvina bagre sardina lenguado salsa_inglesa worchestershire worcester perrins
@@ -36,7 +37,7 @@ const ALLERGEN_WORDS = {
     crawfish krill clam clamato littleneck cockle mussel oyster scallop squid calamari octopus
     cuttlefish abalone conch whelk xo_sauce belacan marisco camaron gamba langosta langostino cangrejo
     jaiba almeja mejillon ostra ostion vieira calamar pulpo kimchi curry_paste periwinkle
-    escargot quahog geoduck`,
+    escargot caracol quahog geoduck`,
   "tree nut": `nut almond walnut pecan cashew pistachio hazelnut filbert macadamia chestnut pinenut
     pignoli marzipan frangipane praline gianduja nutella nougat macaron orgeat falernum amaretto mortadella biscotti almondmilk
     amaretti disaronno frangelico nocino noyaux pesto romesco dukkah baklava nuez nueces almendra
@@ -126,16 +127,27 @@ function nameKey(text) {
     .join(" ");
 }
 
-/** `[{index, recipeId}]` for unlinked ingredients. The whole name must match: "Garlic" is not "Garlic Oil". */
-export function suggestLinks(ingredients, preps) {
+/**
+ * Gives a function from ingredients to `[{index, recipeId}]`, for unlinked ones that name a prep.
+ * The whole name must match: "Garlic" is not "Garlic Oil".
+ */
+export function linkSuggester(preps) {
   const idsByName = new Map(preps.map(({ id, name }) => [foldText(name), id]));
   const idsByKey = new Map(preps.map(({ id, name }) => [nameKey(name), id]));
   idsByKey.delete("");
-  return ingredients.flatMap(({ item, recipeId: linked }, index) => {
-    const recipeId =
-      idsByName.get(foldText(item)) ??
-      idsByKey.get(nameKey(item)) ??
-      idsByKey.get(nameKey(item.split(/[,(]/)[0]));
-    return recipeId && !linked ? [{ index, recipeId }] : [];
-  });
+  return (ingredients) =>
+    ingredients.flatMap(({ item, recipeId: linked }, index) => {
+      const recipeId =
+        idsByName.get(foldText(item)) ??
+        idsByKey.get(nameKey(item)) ??
+        idsByKey.get(nameKey(item.split(/[,(]/)[0]));
+      return recipeId && !linked ? [{ index, recipeId }] : [];
+    });
+}
+
+/** The preps that a recipe's ingredients name and that it may link, as `[{index, sub}]`. */
+export function suggestSubRecipes(recipe, recipes) {
+  const isOpen = (sub) => !recipe.linkedIds.includes(sub.id) && !linkFault(recipe, sub, recipes);
+  const found = linkSuggester([...recipes.values()].filter(isOpen))(recipe.ingredients);
+  return found.map(({ index, recipeId }) => ({ index, sub: recipes.get(recipeId) }));
 }

@@ -7,6 +7,42 @@ const AIOLI = { Name: "Aioli", Ingredients: "6 yolks; 1 qt oil", Method: "Blend.
 const BRINE = { Name: "Brine", Ingredients: "1 gal water; 1 cup salt", Method: "Boil." };
 
 onBothStores("Importing", (newGroup) => {
+  test("a file's allergens are doubted when an ingredient names a prep that has others", async () => {
+    const group = await newGroup();
+    const preview = await group.preview(
+      sheetOf(
+        { ...AIOLI, Allergens: "egg" },
+        { ...AIOLI, Name: "Fry Sauce", Ingredients: "1 qt Aioli", Allergens: "none" },
+        { ...AIOLI, Name: "Burger", Ingredients: "1 oz fry sauce; 1 bun", Allergens: "wheat" },
+        { ...AIOLI, Name: "Slaw", Ingredients: "1 cup Aioli; 1 cabbage", Allergens: "egg" },
+      ),
+    );
+    assert.deepEqual(
+      preview.recipes.map(({ allergensChecked }) => allergensChecked),
+      [true, false, false, true],
+    );
+    await group.commit(preview, choicesOf(preview));
+    const doubted = (await group.book()).filter(({ allergensStale }) => allergensStale);
+    assert.deepEqual(
+      doubted.map(({ name }) => name),
+      ["Burger", "Fry Sauce"],
+    );
+  });
+
+  test("namesakes with the same foods each keep their own content on a repeat", async () => {
+    const group = await newGroup();
+    const sheet = sheetOf(...[1, 2, 3, 4, 5].map((days) => ({ ...BRINE, "Shelf life": days })));
+    const first = await group.preview(sheet);
+    await group.commit(first, choicesOf(first));
+    const again = await group.preview(sheet);
+    const updates = again.recipes.map(({ index, match }) => ({
+      index,
+      action: "update",
+      version: match.version,
+    }));
+    assert.equal((await group.commit(again, updates)).updated, 0);
+  });
+
   test("a preview tells new from matching, places each problem and saves nothing", async () => {
     const group = await newGroup();
     const stored = await group.addRecipe("AÏOLI");

@@ -82,7 +82,7 @@ test("a dish in parts is one recipe, and one part's facts are not the dish's", a
     [
       "Fish Tacos",
       ["Batter: 2 cup flour", "Lime slaw: 1 cup mayo"],
-      "Batter:\nMix.\nLime slaw:\nMix.\nAssembly:\nBuild.\nLime slaw, Shelf life: 5 days",
+      "Batter:\nMix.\nLime slaw:\nMix.\nAssembly:\nBuild.\nNotes:\nLime slaw, Shelf life: 5 days",
     ],
   ]);
   const [{ allergens, allergensStale, shelfLifeDays }] = result.recipes;

@@ -109,7 +109,7 @@ test("sections keep their names, and garnish and glass end the procedure", async
       recipeInstructions,
     }),
   );
-  assert.equal(recipes[0].procedureEn, "Build:\nStir.\nGarnish: Orange\nGlass: Rocks");
+  assert.equal(recipes[0].procedureEn, "Build:\nStir.\nNotes:\nGarnish: Orange\nGlass: Rocks");
 });
 
 test("an allergen list that runs over several lines is read to its end", async () => {

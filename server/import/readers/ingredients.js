@@ -3,6 +3,7 @@ import {
   readIngredientLine,
 } from "../../../src/domain/amounts/ingredientLines.js";
 import { parseQuantityOf, takeAmount } from "../../../src/domain/amounts/phrase.js";
+import { holdsWrittenAmount } from "../../../src/domain/amounts/scale.js";
 import { findUnit } from "../../../src/domain/amounts/units.js";
 import { oneLine, startsWithAmount } from "./draft.js";
 import { isBlank } from "./values.js";
@@ -69,7 +70,8 @@ function readEntry({ heading, line, cells }, report) {
   const text = cells ? (cells.item ?? "") : (line ?? heading);
   if (!/[\p{L}\p{N}]/u.test(text) || isBlank(text.trim())) return null;
   const ingredient = readIngredientLine(text);
-  const isUnread = ({ item }) => UNREAD_AMOUNT.test(item) || takeAmount(item)?.rest === "";
+  const isUnread = ({ item }) =>
+    UNREAD_AMOUNT.test(item) || takeAmount(item)?.rest === "" || holdsWrittenAmount({ item });
   if (ingredient.qty === null && isUnread(ingredient)) {
     report("unreadAmount", { text: ingredient.item });
   }

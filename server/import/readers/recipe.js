@@ -7,6 +7,7 @@ import { Unreadable } from "./problems.js";
 import { isSpanish, isYes, readAllergens, readShelfLife, readType } from "./values.js";
 
 const QUOTED_LENGTH = 80;
+const GLASS = /^(?:glass|glassware|vaso|copa):/i;
 
 export function shorten(text, limit = QUOTED_LENGTH) {
   if (text.length <= limit) return text;
@@ -60,8 +61,9 @@ function procedureFields({ procedureEn = [], procedureEs = [] }, notes) {
   const linesOf = (...texts) => splitSteps(texts.flat().join("\n")).map(oneLine).join("\n");
   const spanish = linesOf(procedureEs);
   const steps = procedureEn.length > 0 ? procedureEn : procedureEs;
-  const procedure = linesOf(steps, notes);
   const isOnlySpanish = spanish ? procedureEn.length === 0 : isSpanish(steps.join("\n"));
+  const notesHeading = isOnlySpanish ? "Notas:" : "Notes:";
+  const procedure = linesOf(steps, notes.length > 0 ? [notesHeading, ...notes] : []);
   return { procedureEn: procedure, procedureEs: isOnlySpanish ? procedure : spanish };
 }
 
@@ -96,7 +98,7 @@ export function finishRecipe({ values, entries, row }, context) {
     name: fit(oneLine(values.name[0]), LIMITS.name),
     nameEs: single(all("nameEs"), LIMITS.name),
     labelName: single(all("labelName"), LIMITS.labelName),
-    type,
+    type: type ?? (all("notes").some((text) => GLASS.test(text)) ? "cocktail" : null),
     category: single(categories, LIMITS.category),
     station: single(all("station"), LIMITS.category),
     yieldText: fit(

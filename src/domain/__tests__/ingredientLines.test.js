@@ -5,6 +5,9 @@ import { readIngredientLine, readIngredientLines } from "../amounts/ingredientLi
 
 const LINES = [
   ["1-3/4 cups flour", 1.75, "cup", "flour"],
+  ["onions: 400g | 1lb", 400, "g", "onions", { note: "1lb" }],
+  ["beef (chuck): 1kg", 1, "kg", "beef (chuck)"],
+  ["Egg (3)", 3, "", "Egg"],
   ["milk 0.5 l", 0.5, "l", "milk"],
   ["milk 0,5 l", 0.5, "l", "milk"],
   ["¼ c olive oil", 0.25, "cup", "olive oil"],

@@ -1,12 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { suggestAllergens, suggestLinks } from "../suggestions.js";
+import { linkSuggester, suggestAllergens } from "../suggestions.js";
 
 const allergensOf = (item) => suggestAllergens([{ item }]).map(({ allergen }) => allergen);
 
 test("hidden allergens are suggested, in English and Spanish", () => {
   const cases = {
     Mayonnaise: ["egg"],
+    Anglerfish: ["fish"],
+    Crayfish: ["shellfish"],
     "Worcestershire sauce": ["fish"],
     "Za'atar": ["sesame"],
     tahini: ["sesame"],
@@ -66,7 +68,7 @@ test("an unlinked ingredient that names a prep is offered as a link", () => {
     { item: "Onions, pickled" },
     { item: "Garlic Oil", recipeId: "b" },
   ];
-  assert.deepEqual(suggestLinks(ingredients, preps), [
+  assert.deepEqual(linkSuggester(preps)(ingredients), [
     { index: 0, recipeId: "a" },
     { index: 2, recipeId: "c" },
   ]);

@@ -153,6 +153,7 @@ export function readImpliedOne(line) {
   return isMeasure ? { qty: 1, ...amount } : null;
 }
 
+const NAME_COLON_AMOUNT = /^([^\d¼-¾⅐-⅞]+:) ?(\.?[\d¼-¾⅐-⅞].*)$/;
 const NAME_THEN_AMOUNT = /^([^\d¼-¾⅐-⅞(,]*[^\d¼-¾⅐-⅞(, ]),? \(?(\.?[\d¼-¾⅐-⅞].*)$/;
 // A number after these words is a remark or a name: "oil for 2 pans", "Pimm's No. 1".
 const LEADS_INTO_REMARK =
@@ -160,15 +161,19 @@ const LEADS_INTO_REMARK =
 
 /** The item first: "milk 0,5 l", "Butter, 2 tbsp, melted", "Eggs: 6". */
 export function readTrailingAmount(line) {
-  const [, name, tail] = NAME_THEN_AMOUNT.exec(line) ?? [];
+  const [, name, tail] = NAME_THEN_AMOUNT.exec(line) ?? NAME_COLON_AMOUNT.exec(line) ?? [];
   if (!name || LEADS_INTO_REMARK.test(name)) return null;
   const amount = takeAmount(tail);
   // "Lemon zest (1 tsp grated)", but not "Steaks (8 oz each)".
   const isBracketed = amount?.unit && /^ \p{L}+ed\)$/u.test(amount.rest);
-  if (!amount || !(isBracketed || /^\)?(?:$|[,;.]| \()/.test(amount.rest))) return null;
+  if (!amount || !(isBracketed || /^\)?(?:$|[,;.]| [(|])/.test(amount.rest))) return null;
   // A bare number needs punctuation or a plural before it, or "Licor 43" would be 43 of something.
-  if (!amount.unit && !/(?:[s:–-]| x)$/i.test(name)) return null;
+  if (!amount.unit && amount.rest !== ")" && !/(?:[s:–-]| x)$/i.test(name)) return null;
 
   const rest = name.replace(/(?: ?[:–-]| x)$/i, "");
-  return { ...amount, rest, notes: [amount.rest.replace(isBracketed ? ")" : /^\)?[,;.]?/, "")] };
+  return {
+    ...amount,
+    rest,
+    notes: [amount.rest.replace(isBracketed ? ")" : /^\)?(?:[,;.]| \|)?/, "")],
+  };
 }

@@ -139,3 +139,10 @@ export function factorForIngredient(ingredient, haveText, { liquidOunces = false
   if (!unit?.size && countedThing(wanted) !== countedThing(base)) return null;
   return asFactor(ratioOf(wanted, base));
 }
+
+/** Whether an ingredient's words hold an amount: any number if it has no other, or a second measure. */
+export function holdsWrittenAmount({ qty, item, note = "" }) {
+  const text = `${item}, ${note}`;
+  const starts = [...text.matchAll(/[\d¼-¾⅐-⅞]+/g)].map(({ index }) => index);
+  return starts.some((start) => qty === null || Boolean(takeAmount(text.slice(start))?.unit?.size));
+}
