@@ -132,7 +132,10 @@ test("a shared tablet locks the editor when idle, and a phone does not", async (
   await tablet.tap("Sign in");
   await expect(tablet.role("textbox", "Storage")).toHaveValue("Lowboy");
 
+  await tablet.launch();
+  await tablet.tap("Choose a PIN");
   await tablet.pass(5 * MINUTE);
+  await expect(tablet.role("dialog")).toHaveCount(0);
   await tablet.launch();
   await tablet.openRecipe("Aioli");
   await tablet.tap("Back");

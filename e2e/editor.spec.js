@@ -194,3 +194,18 @@ test("history compares and restores versions, and a recipe can be duplicated", a
   await phone.saveRecipe();
   await phone.sees("Aioli", "Aioli (2)");
 });
+
+test("an ingredient that names a prep is linked on saving", async ({ group, open }) => {
+  const aioli = await group.addRecipe("Aioli", { allergens: ["egg"] });
+  const burger = await group.addRecipe("Burger", { type: "plated" });
+  const phone = await open(group.admin, PHONE);
+  await phone.editRecipe("Burger");
+  await phone.tap("Add ingredient");
+  await phone.fill({ Ingredient: "house aioli" });
+  await phone.tap("Save");
+  await phone.sees("Now contains egg");
+  await phone.tap("Confirm and save");
+  await expect
+    .poll(() => stored(group, burger))
+    .toMatchObject({ linkedIds: [aioli.id], ingredients: [{ recipeId: aioli.id }] });
+});

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from "../src/constants/time.js";
-import { dotsOf, printLogOf } from "./support/samples.js";
+import { assignPrep, dotsOf, printLogOf } from "./support/samples.js";
 import { expect, test } from "./support/test.js";
 
 test("the Spanish card resizes by touch between 300 and 900, and its text scales", async ({
@@ -182,4 +182,77 @@ test("the banner stays above sheets and sign-out, and blocked sound asks for a t
   await tablet.sees("Rice is done", "Timers can't ring until you tap the screen.");
   await tablet.tap("Turn sound on");
   await tablet.expectAlarm(true);
+});
+
+test("a double tap neither prints an unread label nor unticks an item", async ({ group, open }) => {
+  await assignPrep(group, await group.addRecipe("Aioli"));
+  const tablet = await open(group.admin);
+  await tablet.openRecipe("Aioli");
+  // With time standing still, both taps are sure to fall within a double tap.
+  await tablet.context.clock.pauseAt(Date.now() + MINUTE);
+  await tablet.role("button", "Print Label").dblclick();
+  await tablet.tap("Close");
+  await tablet.tap("Back");
+  await tablet.context.clock.resume();
+  await tablet.tap("Prep List", "tab");
+  await tablet.role("checkbox", "Aioli").click({ trial: true });
+  await tablet.context.clock.pauseAt(Date.now() + 2 * MINUTE);
+  await tablet.role("checkbox", "Aioli").dblclick();
+  await tablet.context.clock.resume();
+
+  await tablet.sees("1 of 1 done");
+  await tablet.tap("Dev panel");
+  await tablet.sees("Printed jobs: 0");
+});
+
+test("amounts in words are marked when scaled, and a withdrawn recipe prints no label", async ({
+  group,
+  open,
+}) => {
+  const ingredients = [
+    { qty: 400, unit: "g", item: "Potatoes", note: "15 oz" },
+    { qty: 1, unit: "ea", item: "Onion", note: "in 4 wedges" },
+  ];
+  const recipe = await group.addRecipe("Hash", {
+    ingredients,
+    procedureEn: "Fry.\nNotes:\nTakes 20 minutes",
+  });
+  const tablet = await open(await group.addPerson("Cora Cook"));
+  await tablet.openRecipe("Hash");
+  await tablet.tap("Scale 1×");
+  await tablet.tap("4×", "radio");
+  await expect(tablet.page).toHaveURL(/times=4/);
+  await tablet.launch(tablet.page.url());
+  await tablet.sees("1.6 kg", "Takes 20 minutes");
+  await expect(tablet.text("The amount in these words is for 1×")).toHaveCount(1);
+  await expect(tablet.role("button", "20 minutes")).toHaveCount(0);
+
+  await tablet.tap("Print Label");
+  await group.editRecipe(recipe, { active: false });
+  await expect(tablet.role("dialog")).toContainText("This recipe is not in this location's book");
+});
+
+test("a crashed screen leaves the alarm sounding, and leads back Home", async ({ group, open }) => {
+  await group.addRecipe("Aioli");
+  const tablet = await open(null, { time: Date.now() });
+  await tablet.context.route(
+    /\/recipes\?/,
+    async (route) => {
+      const page = await (await route.fetch()).json();
+      await route.fulfill({
+        json: { ...page, items: page.items.map((item) => ({ ...item, media: null })) },
+      });
+    },
+    { times: 1 },
+  );
+  await tablet.signIn(group.admin, "Alder");
+  await tablet.tap("Timers", "tab");
+  await tablet.startTimer("Eggs", 1);
+  await tablet.tap("Recipes", "tab");
+  await tablet.pass(MINUTE);
+  await tablet.sees("Something went wrong", "Eggs is done");
+  await tablet.expectAlarm(true);
+  await tablet.tap("Back to Home");
+  await tablet.sees("1 in the book");
+  expect(tablet.problems.splice(0)).toEqual([expect.stringContaining("TypeError")]);
 });

@@ -3,6 +3,9 @@ import { DefaultTheme, useTheme } from "react-native-paper";
 
 const TABLET_MIN_SIDE = 600;
 
+// How far the system's text size may enlarge type that is already large.
+export const MAX_FONT_SCALE = 1.4;
+
 export const FONTS = { regular: "Inter_400Regular", bold: "Inter_700Bold" };
 
 const colors = {

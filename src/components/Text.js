@@ -1,5 +1,5 @@
 import { Text as PlainText } from "react-native";
-import { FONTS, themedStyles } from "../theme.js";
+import { FONTS, MAX_FONT_SCALE, themedStyles } from "../theme.js";
 
 const BOLD_SIZES = new Set(["heading", "title", "display"]);
 
@@ -16,7 +16,7 @@ export default function Text({
   const styles = useStyles();
   return (
     <PlainText
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles[size],
         bold ? styles.bold : styles.regular,

@@ -32,6 +32,9 @@ export function createOverlays() {
         .forEach(({ close }) => close());
     },
 
+    /** A screen's sheets go with it, but for one whose props say that it `outlivesScreen`. */
+    leaveScreen: () => stack().forEach(({ props, close }) => props?.outlivesScreen || close()),
+
     /** Hears every touch and key press, on a screen or on a sheet over it. */
     onInput(listener) {
       inputListeners.add(listener);

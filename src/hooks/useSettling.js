@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
 
-const SETTLING_MS = 400;
+const SETTLING_MS = 350;
 
 /**
- * For an action that removes its row. The next row slides under the finger, so its buttons rest
- * for a moment, or a double tap would act on something unread. Gives `[isSettling, action]`.
+ * What appears under a finger rests for a moment, or a double tap would act on something unread.
+ * Gives `[isSettling, act]`. The rest begins after each `act`, and with `atFirst` on appearing.
  */
 export function useSettling(action, { atFirst = false } = {}) {
   const [isSettling, setIsSettling] = useState(atFirst);
@@ -20,3 +20,5 @@ export function useSettling(action, { atFirst = false } = {}) {
   }
   return [isSettling, act];
 }
+
+export const useJustAppeared = () => useSettling(null, { atFirst: true })[0];

@@ -16,6 +16,8 @@ const Stack = createNativeStackNavigator();
 
 const OPTIONS = {
   headerShown: false,
+  // A wipe across the glass must not close a half-made recipe.
+  fullScreenGestureEnabled: false,
   // A browser would give a covered list no size, and it would then mount every row.
   presentation: Platform.OS === "web" ? "transparentModal" : "card",
 };

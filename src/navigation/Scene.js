@@ -6,8 +6,8 @@ import { useOverlays } from "../context/ServicesContext.js";
 /** Holds one screen. Its sheets close when it is left, and in a browser it hides in place. */
 function Scene({ children }) {
   const isFocused = useIsFocused();
-  const { closeAll } = useOverlays();
-  useEffect(() => (isFocused ? closeAll : undefined), [isFocused, closeAll]);
+  const { leaveScreen } = useOverlays();
+  useEffect(() => (isFocused ? leaveScreen : undefined), [isFocused, leaveScreen]);
   return <View style={[styles.scene, !isFocused && styles.covered]}>{children}</View>;
 }
 

@@ -85,7 +85,9 @@ const useStyles = themedStyles(({ colors, sizes }) => ({
     backgroundColor: colors.surface,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     alignItems: "center",
     justifyContent: "center",
     minHeight: sizes.target + sizes.gap + 4,
@@ -94,6 +96,6 @@ const useStyles = themedStyles(({ colors, sizes }) => ({
   },
   wide: { flexDirection: "row", flexBasis: "auto", gap: 10 },
   selected: { borderTopColor: colors.primary },
-  title: { fontVariant: ["tabular-nums"] },
+  title: { flexShrink: 1, fontVariant: ["tabular-nums"] },
   badge: { position: "absolute", top: 0, left: "56%" },
 }));

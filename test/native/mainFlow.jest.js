@@ -9,7 +9,7 @@ import {
   waitFor,
   configure,
 } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { Dimensions, StyleSheet } from "react-native";
 import { createApp } from "../../App.js";
 import { createStandInPrinter } from "../../dev/standInPrinter.js";
 import { createHttp } from "../../platform/http.js";
@@ -50,8 +50,14 @@ afterEach(() => {
 
 const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeVisible();
 
+const isResting = (node) =>
+  node !== null &&
+  (StyleSheet.flatten(node.props.style)?.pointerEvents === "box-only" || isResting(node.parent));
+
 async function tap(name, role = "button") {
   const [target] = await screen.findAllByRole(role, { name, disabled: false });
+  // A new sheet's buttons rest for a moment.
+  await waitFor(() => expect(isResting(target)).toBe(false));
   // A press that opens a sheet gives a promise that lasts until it closes.
   await act(async () => void fireEvent.press(target));
 }

@@ -1,5 +1,7 @@
 import { TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
+import { useOverlays } from "../../context/ServicesContext.js";
+import { MAX_FONT_SCALE } from "../../theme.js";
 import { useBoxStyles } from "./boxStyles.js";
 import Field from "./Field.js";
 
@@ -15,15 +17,17 @@ export default function TextField({
   ...input
 }) {
   const styles = useBoxStyles();
+  const { reportInput } = useOverlays();
   const { colors } = useTheme();
   return (
     <Field {...{ label, aside, hint, error, style }}>
       <View>
         <TextInput
           aria-label={label}
+          onChange={reportInput}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.placeholder}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.box,
             styles.inset,

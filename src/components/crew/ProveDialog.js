@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
-import { canUsePin, PIN_TRIES, timeUntilLock } from "../../data/crew/selectors.js";
+import { useKitchen } from "../../context/ServicesContext.js";
+import { canUsePin, PIN_TRIES } from "../../data/crew/selectors.js";
 import { useCrew } from "../../hooks/useCrew.js";
 import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
@@ -9,7 +9,7 @@ import Note from "../status/Note.js";
 import PinPad from "./PinPad.js";
 import SignInForm from "./SignInForm.js";
 
-/** Makes a person the current one by PIN or password. Without `personId`, somebody new signs in. */
+/** Makes a person the current one by PIN or password. */
 export default function ProveDialog({ personId, onClose }) {
   const { t } = useWords();
   const { crew } = useKitchen();
@@ -43,18 +43,4 @@ export default function ProveDialog({ personId, onClose }) {
       )}
     </Sheet>
   );
-}
-
-/** Wraps an action so that, on a shared device left idle, the current person must prove it is them. */
-export function useUnlocked() {
-  const { crew, settings } = useKitchen();
-  const overlays = useOverlays();
-  return (action) =>
-    async (...args) => {
-      const state = crew.store.getState();
-      const isLocked = timeUntilLock(state, settings.get(), Date.now()) === 0;
-      if (isLocked && !(await overlays.open(ProveDialog, { personId: state.currentId }))) return;
-      crew.noteActivity();
-      await action(...args);
-    };
 }

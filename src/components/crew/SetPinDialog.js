@@ -1,5 +1,6 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
+import { useIsLocked } from "../../hooks/useClock.js";
 import { usePerson } from "../../hooks/useCrew.js";
 import { useTask } from "../../hooks/useTask.js";
 import { useWords } from "../../hooks/useWords.js";
@@ -15,6 +16,12 @@ export default function SetPinDialog({ onClose }) {
   const hasPin = usePerson()?.hasPin;
   const [first, setFirst] = useState(null);
   const [differed, setDiffered] = useState(false);
+
+  // Left open, it would let whoever comes by choose a manager's PIN.
+  const isLocked = useIsLocked();
+  useEffect(() => {
+    if (isLocked) onClose();
+  }, [isLocked, onClose]);
 
   const save = useTask(async (pin) => {
     await crew.setPin(pin);

@@ -1,3 +1,4 @@
+import { useIsOffline } from "../../hooks/useIsOffline.js";
 import { useWords } from "../../hooks/useWords.js";
 import Button from "../controls/Button.js";
 import ErrorNote from "../status/ErrorNote.js";
@@ -19,9 +20,20 @@ export function useConfirmDiscard() {
 }
 
 /** A dialog around a small form. `task` is the `useTask` that submits it. */
-export default function FormDialog({ title, task, submit, isDirty, extra, onClose, children }) {
+export default function FormDialog({
+  title,
+  task,
+  submit,
+  isDirty,
+  worksOffline,
+  extra,
+  onClose,
+  children,
+}) {
   const { t } = useWords();
   const confirmDiscard = useConfirmDiscard();
+
+  const cannotSave = useIsOffline() && !worksOffline;
 
   async function leave() {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -29,7 +41,7 @@ export default function FormDialog({ title, task, submit, isDirty, extra, onClos
 
   const footer = (
     <>
-      <ErrorNote error={task.error} />
+      <ErrorNote error={task.error ?? (cannotSave && { code: "offline" })} />
       {extra}
       <Button grow title={submit ?? t("common.save")} busy={task.isBusy} onPress={task.run} />
     </>

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useOverlays } from "../../context/ServicesContext.js";
 import Toast from "./Toast.js";
@@ -9,6 +10,14 @@ const covered = (isCovered) => ({ "aria-hidden": isCovered, inert: isCovered });
 export default function OverlayHost({ children }) {
   const { store, reportInput } = useOverlays();
   const stack = useStore(store, (state) => state.stack);
+  // Or the keyboard would stay up, and type into the field under a new sheet.
+  useEffect(
+    () =>
+      store.subscribe(
+        (now, before) => now.stack.length > before.stack.length && Keyboard.dismiss(),
+      ),
+    [store],
+  );
   return (
     <View
       style={styles.host}

@@ -6,10 +6,11 @@ import Sheet from "./Sheet.js";
 
 function QuestionDialog({ title, message, content, cancel, confirm, danger, answers, onClose }) {
   const { t } = useWords();
-  const choices = answers ?? [
+  const yesOrNo = [
     { title: cancel ?? t("common.cancel"), kind: "outlined", value: false },
     { title: confirm, kind: danger ? "danger" : "filled", value: true },
   ];
+  const choices = answers ?? (confirm ? yesOrNo : [{ title: t("common.done") }]);
   const footer = choices.map(({ value, ...button }) => (
     <Button key={button.title} grow {...button} onPress={() => onClose(value)} />
   ));
@@ -23,7 +24,7 @@ function QuestionDialog({ title, message, content, cancel, confirm, danger, answ
 
 /**
  * The one dialog for every question. `await ask({title, message, confirm})` gives true on a yes.
- * With `answers` of `{title, kind, value}`, it gives the chosen value. Closing gives undefined.
+ * With `answers` of `{title, kind, value}`, it gives the chosen value. With neither, it only tells.
  */
 export function useAsk() {
   const overlays = useOverlays();

@@ -1,5 +1,6 @@
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useDismissKeys } from "../../hooks/useDismissKeys.js";
+import { useJustAppeared } from "../../hooks/useSettling.js";
 import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import IconButton from "../controls/IconButton.js";
@@ -25,6 +26,7 @@ export default function Sheet({
   const styles = useStyles();
   const dismiss = () => onClose();
   const focusProps = useDismissKeys(dismiss);
+  const justAppeared = useJustAppeared();
   const Frame = kind === "panel" ? SlideIn : View;
 
   return (
@@ -32,7 +34,7 @@ export default function Sheet({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={footer ? undefined : dismiss}
+        onPress={footer || justAppeared ? undefined : dismiss}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <Frame role="dialog" aria-label={title} style={[styles.frame, styles[kind]]} {...focusProps}>
@@ -56,7 +58,7 @@ export default function Sheet({
           </ScrollView>
         )}
         {footer && (
-          <Stack wrap style={styles.footer}>
+          <Stack wrap style={[styles.footer, justAppeared && styles.resting]}>
             {footer}
           </Stack>
         )}
@@ -93,6 +95,7 @@ const useStyles = themedStyles(({ colors, sizes, isTablet }) => {
     full: { ...fromBottom, height: "100%" },
     panel: { width: "88%", maxWidth: 520, height: "100%" },
     heading: { paddingLeft: sizes.gutter, paddingRight: sizes.gap, paddingVertical: sizes.gap },
+    resting: { pointerEvents: "box-only" },
     title: { flex: 1 },
     scroller: { flexGrow: 0 },
     padded: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gap + 6, gap: sizes.gap + 4 },

@@ -33,7 +33,7 @@ const WORDINGS = {
   ingredient({ from, to }, words) {
     const item = words.itemName(to ?? from);
     if (from && to) return { text: fromTo(item, measureOf(from, words), measureOf(to, words)) };
-    const line = `${item} ${measureOf(to ?? from, words)}`.trim();
+    const line = words.line(to ?? from);
     return { text: words.t(to ? "changes.added" : "changes.removed", { line }) };
   },
 

@@ -7,7 +7,7 @@ import { reportFailure } from "../../utils/reportFailure.js";
 import { createKeptStore } from "../keptStore.js";
 import { ApiError } from "../services.js";
 import { createPins } from "./pins.js";
-import { canUsePin, currentPersonOf, timeUntilLock } from "./selectors.js";
+import { activeLocationOf, canUsePin, currentPersonOf, timeUntilLock } from "./selectors.js";
 
 const ACTIVITY_STEP = 5 * SECOND;
 // `provenAt` is when the current person last proved who they are, or used a manager's screen.
@@ -38,8 +38,16 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
     return isEqual(amended, people()) ? undefined : store.setState({ people: amended });
   }
 
+  /** Whoever takes over next finds the location that was last on the screen. */
+  function stayWithCurrentPerson() {
+    const location = activeLocationOf(store.getState(), settings.get());
+    if (location) settings.set({ locationId: location.id });
+  }
+
   async function forget(id, { ejected = false } = {}) {
     const wasCurrent = store.getState().currentId === id;
+    // The sign-in screen goes on in the language of the person who now faces it.
+    if (wasCurrent && personOf(id)?.language) settings.set({ language: personOf(id).language });
     tokens.delete(id);
     await store.setState({
       people: people().filter((person) => person.id !== id),
@@ -64,10 +72,9 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
     const known = personOf(user.id);
     const language = chosenLanguage ?? known?.language ?? user.language;
     const person = { hasPin: false, ...known, ...user, locations, language, wrongPins: 0 };
-    if (!settings.get().locationId && locations.length === 1)
-      settings.set({ locationId: locations[0].id });
     const others = people().filter(({ id }) => id !== user.id);
     await store.setState({ people: [...others, person], ...become(user.id) });
+    stayWithCurrentPerson();
     if (replacedToken) endSession(replacedToken);
     if (language !== user.language)
       api.saveLanguage(language).catch(reportFailure("save the language"));
@@ -139,6 +146,7 @@ export function createCrew({ records, api, settings }, { secrets, device }) {
       if (!(await pins.matches(id, pin)) || !personOf(id)) return false;
       amend(id, { wrongPins: 0 });
       store.setState(become(id));
+      stayWithCurrentPerson();
       return true;
     },
 

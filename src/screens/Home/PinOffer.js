@@ -1,5 +1,5 @@
-import { useUnlocked } from "../../components/crew/ProveDialog.js";
 import SetPinDialog from "../../components/crew/SetPinDialog.js";
+import { useUnlocked } from "../../components/crew/useUnlocked.js";
 import Note from "../../components/status/Note.js";
 import { useOverlays } from "../../context/ServicesContext.js";
 import { useIsLocked } from "../../hooks/useClock.js";

@@ -4,7 +4,7 @@ import { useOverlays } from "../../context/ServicesContext.js";
 import { shelfOn } from "../../domain/batches.js";
 import { completionOf } from "../../domain/prep.js";
 import { useToday } from "../../hooks/useClock.js";
-import { useCopy, useList } from "../../hooks/useCopy.js";
+import { useCopy, useHasArrived, useList } from "../../hooks/useCopy.js";
 import { useCrew, useHasRole } from "../../hooks/useCrew.js";
 import { useTimers } from "../../hooks/useTimers.js";
 import { useWords } from "../../hooks/useWords.js";
@@ -35,6 +35,9 @@ export function useHomeTiles() {
   const shelf = shelfOn(today, useList("batches"));
   const running = useTimers().filter(({ state }) => state === "running").length;
 
+  // Before the first sync, "nothing" would be a lie.
+  const isKnown = useHasArrived("batches");
+  const known = (detail) => (isKnown ? detail : t("sync.never"));
   const tile = (icon, hue, title, detail, onPress) => ({ icon, hue, title, detail, onPress });
   const go = (route) => () => navigate(route);
   const everyone = [
@@ -42,10 +45,10 @@ export function useHomeTiles() {
       "menu-book",
       HUES.blue,
       t("tabs.Recipes"),
-      t("home.recipes", { count: recipeCount }),
+      known(t("home.recipes", { count: recipeCount })),
       go("Recipes"),
     ),
-    tile("checklist", HUES.green, t("prep.title"), prepDetail(t, prep, userId), go("Prep")),
+    tile("checklist", HUES.green, t("prep.title"), known(prepDetail(t, prep, userId)), go("Prep")),
     tile(
       "timer",
       HUES.orange,
@@ -57,14 +60,20 @@ export function useHomeTiles() {
       overlays.open(LabelSheet),
     ),
     {
-      ...tile("event-busy", ALLERGEN_HUE, t("useBy.title"), shelfDetail(t, shelf), go("UseBy")),
+      ...tile(
+        "event-busy",
+        ALLERGEN_HUE,
+        t("useBy.title"),
+        known(shelfDetail(t, shelf)),
+        go("UseBy"),
+      ),
       isUrgent: shelf.past.length > 0,
     },
     tile(
       "campaign",
       HUES.yellow,
       t("notices.title"),
-      t("home.notices", { count: noticeCount }),
+      known(t("home.notices", { count: noticeCount })),
       go("Notices"),
     ),
   ];

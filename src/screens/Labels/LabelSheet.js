@@ -3,6 +3,7 @@ import Button from "../../components/controls/Button.js";
 import IconButton from "../../components/controls/IconButton.js";
 import Stack from "../../components/layout/Stack.js";
 import Sheet from "../../components/overlays/Sheet.js";
+import EmptyState from "../../components/status/EmptyState.js";
 import ErrorNote from "../../components/status/ErrorNote.js";
 import Note from "../../components/status/Note.js";
 import { useKitchen, useOverlays, useServices } from "../../context/ServicesContext.js";
@@ -58,6 +59,14 @@ export default function LabelSheet({ recipeId, batch, onClose }) {
     else if (result.outcome === "failed") setFailure({ ...result, print });
   });
   const confirming = useTask(() => finish(failure.print, "person"));
+
+  if (draft.isWithdrawn) {
+    return (
+      <Sheet title={t("labels.print")} onClose={onClose}>
+        <EmptyState icon="menu-book" title={t("recipe.missing")} />
+      </Sheet>
+    );
+  }
 
   const footer = (
     <>

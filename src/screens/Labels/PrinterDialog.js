@@ -101,6 +101,7 @@ export default function PrinterDialog({ onClose }) {
 
   return (
     <FormDialog
+      worksOffline
       title={t("printer.title")}
       task={save}
       isDirty={!isEqual(printer, saved)}

@@ -66,6 +66,7 @@ export function useLabelDraft({ recipeId, batch }) {
   return {
     fields,
     set: (values) => setFields((old) => ({ ...old, ...values })),
+    isWithdrawn: Boolean(recipeId) && !recipe,
     asksForDays: fixedDays === null,
     chefs: orderByText(chefs, ({ title }) => title),
     printOn,

@@ -21,6 +21,7 @@ export function usePrinter() {
     // A browser cannot tell whether its print dialog was cancelled.
     const cameOut = await ask({
       title: t("labels.cameOut", { count: copies }),
+      outlivesScreen: true,
       cancel: t("common.no"),
       confirm: t("common.yes"),
     });

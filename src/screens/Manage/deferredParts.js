@@ -1,4 +1,4 @@
-import { useUnlocked } from "../../components/crew/ProveDialog.js";
+import { useUnlocked } from "../../components/crew/useUnlocked.js";
 import { deferred } from "../../components/deferred.js";
 import WaitingSheet from "../../components/overlays/WaitingSheet.js";
 import { useOverlays } from "../../context/ServicesContext.js";

@@ -21,7 +21,7 @@ export default function PrepActions({ date, items, isArchived }) {
     const content = [...groupBy(items, (item) => item.assigneeId)].map(([id, theirs]) => (
       <CompletionBar key={id} name={nameOf(id)} items={theirs} />
     ));
-    ask({ title: t("prep.summary"), content, answers: [{ title: t("common.done") }] });
+    ask({ title: t("prep.summary"), content });
   }
 
   const button = (kind, icon, title, onPress) => (

@@ -12,6 +12,7 @@ import { useKitchen } from "../../context/ServicesContext.js";
 import { calendarDate, clockTime, dateAndTime } from "../../domain/dates.js";
 import { coverFileIdOf } from "../../domain/recipes.js";
 import { useBook } from "../../hooks/useCopy.js";
+import { useSettling } from "../../hooks/useSettling.js";
 import { useStaffName } from "../../hooks/useStaffName.js";
 import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
@@ -22,7 +23,7 @@ function PrepRow({ item, isArchived, canEdit, onOpen }) {
   const { t, recipeName } = useWords();
   const { isTablet } = useTheme();
   const styles = useStyles();
-  const { actions } = useKitchen();
+  const [isSettling, tick] = useSettling(useKitchen().actions.tick);
   const nameOf = useStaffName();
   const edit = useManageDialog("PrepItemDialog");
   const recipe = useBook().recipes.get(item.recipeId);
@@ -37,7 +38,8 @@ function PrepRow({ item, isArchived, canEdit, onOpen }) {
         aria-checked={isDone}
         aria-label={name}
         disabled={isArchived}
-        onPress={() => actions.tick(item, !isDone)}
+        resting={isSettling}
+        onPress={() => tick(item, !isDone)}
         style={styles.check}
       >
         <RoundCheck checked={isDone} scale={1.3} />

@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
 import DateField from "../../components/controls/DateField.js";
 import UnderlineTabs from "../../components/controls/UnderlineTabs.js";
+import HeaderButton from "../../components/layout/HeaderButton.js";
 import List from "../../components/layout/List.js";
 import Screen from "../../components/layout/Screen.js";
 import Stack from "../../components/layout/Stack.js";
@@ -21,10 +22,11 @@ export default function PrepScreen({ navigation }) {
   const today = useToday();
   const userId = useCrew((crew) => crew.currentId);
   const isManager = useHasRole("manager");
-  // Null is "today", so that a tablet left on overnight shows the new day.
-  const [chosenDate, setChosenDate] = useState(null);
+  // Another day holds only for whoever chose it, and only until midnight.
+  const sitting = `${userId} ${today}`;
+  const [chosen, setChosen] = useState(null);
   const [isMine, setIsMine] = useState(false);
-  const date = chosenDate ?? today;
+  const date = chosen?.sitting === sitting ? chosen.date : today;
   const day = usePrepDay(date, today);
   const shown = day.items?.filter((item) => !isMine || item.assigneeId === userId);
   const { isArchived } = day;
@@ -58,14 +60,26 @@ export default function PrepScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t("prep.title")}>
+    <Screen
+      title={t("prep.title")}
+      actions={
+        date !== today && (
+          <HeaderButton
+            icon="today"
+            label={t("dates.today")}
+            text={t("dates.today")}
+            onPress={() => setChosen(null)}
+          />
+        )
+      }
+    >
       <UnderlineTabs options={filters} value={isMine} onChange={setIsMine} />
       <Stack wrap style={styles.bar}>
         <DateField
           hidesLabel
           label={t("prep.date")}
           value={date}
-          onChange={(picked) => setChosenDate(picked === today ? null : picked)}
+          onChange={(picked) => setChosen({ sitting, date: picked })}
           style={styles.date}
         />
         {shown?.length > 0 && <CompletionBar items={shown} style={styles.count} />}

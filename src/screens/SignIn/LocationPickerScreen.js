@@ -1,4 +1,5 @@
 import Button from "../../components/controls/Button.js";
+import { useUnlocked } from "../../components/crew/useUnlocked.js";
 import { useCardStyles } from "../../components/layout/Card.js";
 import Page from "../../components/layout/Page.js";
 import Screen from "../../components/layout/Screen.js";
@@ -14,7 +15,8 @@ export default function LocationPickerScreen({ navigation }) {
   const { card } = useCardStyles();
   const locations = usePerson()?.locations ?? [];
   const activeId = useLocation()?.id;
-  const choose = (id) => (id === activeId ? navigation.goBack() : settings.set({ locationId: id }));
+  const moveTo = useUnlocked()((locationId) => settings.set({ locationId }));
+  const choose = (id) => (id === activeId ? navigation.goBack() : moveTo(id));
 
   return (
     <Screen title={t("locations.choose")}>

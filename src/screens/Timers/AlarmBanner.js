@@ -11,6 +11,8 @@ import { useWords } from "../../hooks/useWords.js";
 import { themedStyles } from "../../theme.js";
 import SoundWarning from "./SoundWarning.js";
 
+const LONG_NAME = 45;
+
 /** Names every finished timer, above whatever else is on the screen. */
 export default function AlarmBanner() {
   const { t } = useWords();
@@ -18,7 +20,7 @@ export default function AlarmBanner() {
   const styles = useStyles();
   const { timers } = useKitchen();
   const ringing = useTimers().filter(({ state }) => state === "ringing");
-  const [disabled, act] = useSettling((action, ...args) => action(...args));
+  const [resting, act] = useSettling((action, ...args) => action(...args));
 
   return (
     <>
@@ -27,25 +29,29 @@ export default function AlarmBanner() {
           {ringing.map(({ id, name }) => (
             <Stack row key={id} role="alert" style={styles.row}>
               {isTablet && <Icon name="alarm" color={colors.onPrimary} scale={1.6} />}
-              <Text size={isTablet ? "display" : "heading"} tone="inverse" style={styles.name}>
+              <Text
+                size={isTablet && name.length < LONG_NAME ? "display" : "heading"}
+                tone="inverse"
+                style={styles.name}
+              >
                 {t("timers.done", { name })}
               </Text>
               <Button
                 kind="outlinedOnAlarm"
                 title="+1"
-                disabled={disabled}
+                resting={resting}
                 onPress={() => act(timers.extend, id, 60)}
               />
               <Button
                 kind="outlinedOnAlarm"
                 title="+5"
-                disabled={disabled}
+                resting={resting}
                 onPress={() => act(timers.extend, id, 300)}
               />
               <Button
                 kind="onAlarm"
                 title={t("timers.clear")}
-                disabled={disabled}
+                resting={resting}
                 onPress={() => act(timers.clear, id)}
                 style={styles.clear}
               />
@@ -61,6 +67,6 @@ export default function AlarmBanner() {
 const useStyles = themedStyles(({ colors, sizes, isTablet }) => ({
   banner: { flexGrow: 0, flexShrink: 0, maxHeight: "45%", backgroundColor: colors.error },
   row: { paddingHorizontal: sizes.gutter, paddingVertical: sizes.gap + 2 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   clear: { minWidth: isTablet ? 160 : sizes.target },
 }));

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import Button from "../../components/controls/Button.js";
 import Card from "../../components/layout/Card.js";
 import Stack from "../../components/layout/Stack.js";
@@ -9,7 +8,7 @@ import { themedStyles } from "../../theme.js";
 import DurationDialog from "./DurationDialog.js";
 import TimerRing from "./TimerRing.js";
 
-function TimerCard({ timer }) {
+export default function TimerCard({ timer, resting, onAct }) {
   const { t } = useWords();
   const styles = useStyles();
   const { timers } = useKitchen();
@@ -37,7 +36,8 @@ function TimerCard({ timer }) {
       grow
       kind={isRinging ? "onAlarm" : "tonal"}
       title={title}
-      onPress={onPress}
+      resting={resting}
+      onPress={() => onAct(onPress)}
       style={styles.button}
     />
   );
@@ -68,8 +68,6 @@ function TimerCard({ timer }) {
     </Card>
   );
 }
-
-export default memo(TimerCard);
 
 const useStyles = themedStyles(({ colors, isTablet }) => ({
   card: { flexGrow: 1, gap: 8 },

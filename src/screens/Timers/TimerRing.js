@@ -54,7 +54,6 @@ const useStyles = themedStyles(({ isTablet }) => {
       alignItems: "center",
       justifyContent: "center",
     },
-    fromTop: { transform: [{ rotate: "-90deg" }] },
     digits: { fontSize: side * 0.25, lineHeight: side * 0.3, fontVariant: ["tabular-nums"] },
     withHours: { fontSize: side * 0.175 },
   };

@@ -6,6 +6,7 @@ import Screen from "../../components/layout/Screen.js";
 import EmptyState from "../../components/status/EmptyState.js";
 import { useKitchen, useOverlays } from "../../context/ServicesContext.js";
 import { useColumns } from "../../hooks/useColumns.js";
+import { useSettling } from "../../hooks/useSettling.js";
 import { useTimers } from "../../hooks/useTimers.js";
 import { useWords } from "../../hooks/useWords.js";
 import DurationDialog from "./DurationDialog.js";
@@ -18,6 +19,7 @@ export default function TimersScreen() {
   const overlays = useOverlays();
   const timers = useTimers();
   const columns = useColumns(isTablet ? 370 : 320);
+  const [isSettling, act] = useSettling((action) => action());
   const label = t("timers.new");
 
   async function addTimer() {
@@ -52,7 +54,7 @@ export default function TimersScreen() {
         <Page>
           <Grid columns={columns}>
             {timers.map((timer) => (
-              <TimerCard key={timer.id} timer={timer} />
+              <TimerCard key={timer.id} timer={timer} resting={isSettling} onAct={act} />
             ))}
           </Grid>
         </Page>

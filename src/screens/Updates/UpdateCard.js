@@ -11,7 +11,7 @@ import { useBook, useList } from "../../hooks/useCopy.js";
 import { useWords } from "../../hooks/useWords.js";
 
 /** One recipe's waiting updates, the dishes that they reach, and batches made the old way. */
-export default function UpdateCard({ updates, disabled, onAcknowledge }) {
+export default function UpdateCard({ updates, resting, onAcknowledge }) {
   const { t, recipeName } = useWords();
   const book = useBook();
   const shelf = Object.values(shelfOn(useToday(), useList("batches"))).flat();
@@ -58,7 +58,7 @@ export default function UpdateCard({ updates, disabled, onAcknowledge }) {
       <Button
         icon="check"
         title={t("updates.acknowledge")}
-        disabled={disabled}
+        resting={resting}
         onPress={onAcknowledge}
       />
     </Card>

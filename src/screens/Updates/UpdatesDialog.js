@@ -18,8 +18,9 @@ export default function UpdatesDialog({ recipeId, onClose }) {
   const pending = usePendingUpdates().filter(
     ([update]) => !recipeId || update.recipeId === recipeId,
   );
-  const [isSettling, acknowledge] = useSettling((updates) =>
-    actions.acknowledge(location.id, updates),
+  const [isSettling, acknowledge] = useSettling(
+    (updates) => actions.acknowledge(location.id, updates),
+    { atFirst: true },
   );
 
   useEffect(() => {
@@ -32,7 +33,7 @@ export default function UpdatesDialog({ recipeId, onClose }) {
         <UpdateCard
           key={updates.at(-1).id}
           updates={updates}
-          disabled={isSettling}
+          resting={isSettling}
           onAcknowledge={() => acknowledge(updates)}
         />
       ))}

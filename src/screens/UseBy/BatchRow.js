@@ -54,14 +54,14 @@ export default function BatchRow({ batch, today, isManager, isSettling, onMark }
           grow={!isTablet}
           kind="tonal"
           title={t("useBy.used")}
-          disabled={isSettling}
+          resting={isSettling}
           onPress={() => onMark(batch, "used")}
         />
         <Button
           grow={!isTablet}
           kind="outlined"
           title={t("useBy.discarded")}
-          disabled={isSettling}
+          resting={isSettling}
           onPress={() => onMark(batch, "discarded")}
         />
         <IconButton

@@ -42,8 +42,8 @@ export default function RecipeEditor({ title, draft, catalog, keepDraft }) {
       }
     },
   });
-  const leave = useLeaveGuard({ form, base, keepDraft });
   const files = useRecipeFiles(form);
+  const leave = useLeaveGuard({ form, base, keepDraft, isUploading: files.isUploading });
 
   const actions = base.version > 0 && (
     <>

@@ -61,7 +61,7 @@ export default function RecipeHistoryScreen({
       ({ version }) => version === chosen || version === one.version,
     );
     const title = t("history.between", { from: older.version, to: newer.version });
-    ask({ title, content: differences(older, newer), answers: [{ title: t("common.done") }] });
+    ask({ title, content: differences(older, newer) });
   }
 
   const restore = useTask(async (old) => {

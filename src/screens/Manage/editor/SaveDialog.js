@@ -13,6 +13,7 @@ import { isSpanishBehind } from "../../../domain/spanish.js";
 import { useWords } from "../../../hooks/useWords.js";
 import AllergenField from "../forms/AllergenField.js";
 import AllergenHints from "../forms/AllergenHints.js";
+import { useSuggestedLinks } from "../forms/useSuggestedLinks.js";
 
 /** The last look before a save: what changes, what must be confirmed, and who is told. */
 export default function SaveDialog({ base, content, catalog, earlier, onClose }) {
@@ -22,14 +23,18 @@ export default function SaveDialog({ base, content, catalog, earlier, onClose })
   const [changeNote, setChangeNote] = useState(earlier.changeNote);
   const [notify, setNotify] = useState(earlier.notify);
 
-  const draft = { ...base, ...content, allergens, allergensStale: false };
-  const changes = base.version > 0 ? changesWithin(catalog.recipes, base, draft) : [];
-  const mustNotify = changes.some(isSafetyChange);
   const itemsMoved =
     base.allergens !== null &&
     (base.allergensStale || !hasSameItems(base.ingredients, content.ingredients));
+  const [links, linkField] = useSuggestedLinks({ ...base, ...content }, catalog.recipes, {
+    areChosen: base.version === 0 || itemsMoved,
+  });
+  const draft = { ...base, ...content, ...links, allergens, allergensStale: false };
+  const changes = base.version > 0 ? changesWithin(catalog.recipes, base, draft) : [];
+  const mustNotify = changes.some(isSafetyChange);
   const spanishInDoubt = isSpanishBehind(base, draft);
   const answers = {
+    ...links,
     allergens,
     allergensStale: false,
     spanishStale: spanishInDoubt,
@@ -50,6 +55,7 @@ export default function SaveDialog({ base, content, catalog, earlier, onClose })
   );
   return (
     <Sheet title={content.name} footer={footer} onClose={onClose}>
+      {linkField}
       {(itemsMoved || content.allergens === null) && (
         <AllergenField
           label={t(itemsMoved ? "editor.reconfirm" : "fields.allergens")}

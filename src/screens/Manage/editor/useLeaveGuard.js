@@ -6,7 +6,7 @@ import { useIsLocked } from "../../../hooks/useClock.js";
 import { valuesOf } from "./recipeForm.js";
 
 /** Keeps the draft on the device, and asks before it is left. Gives the way out after a save. */
-export function useLeaveGuard({ form, base, keepDraft }) {
+export function useLeaveGuard({ form, base, keepDraft, isUploading }) {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   // Whoever leaves a locked editor may not be its author, so the draft stays for them.
@@ -25,7 +25,7 @@ export function useLeaveGuard({ form, base, keepDraft }) {
     return form.subscribe({ formState: { values: true }, callback: follow });
   }, [form, base, keepDraft]);
 
-  usePreventRemove(isDirty && !isLocked, async ({ data }) => {
+  usePreventRemove((isDirty || isUploading) && !isLocked, async ({ data }) => {
     if (!isSaved.current && !(await confirmDiscard())) return;
     keepDraft(null);
     navigation.dispatch(data.action);

@@ -12,7 +12,7 @@ import { useTask } from "../../../hooks/useTask.js";
 import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
 import { useDownload } from "../forms/useDownload.js";
-import { useRecipeOptions } from "../prep/TaskFields.js";
+import { useRecipeOptions } from "../forms/useOptions.js";
 import { printableHtml } from "./printableHtml.js";
 
 export default function ExportScreen() {

@@ -1,7 +1,7 @@
 import escapeHtml from "escape-html";
 import { ALLERGENS } from "../../../constants/recipes.js";
 import { spanishStatusOf } from "../../../domain/spanish.js";
-import { splitSteps } from "../../../domain/steps.js";
+import { splitProcedure } from "../../../domain/steps.js";
 import { dotted } from "../../../utils/text.js";
 
 const STYLE = `
@@ -40,13 +40,17 @@ function allergenLine({ allergens, sources, checked }, { t, allergen, recipeName
 function sheetOf(recipe, byline, book, words) {
   const { t } = words;
   const fact = (field, value) => value && h("p", h("b", `${t(`fields.${field}`)}: `), value);
-  const steps = (field) => [
-    h("h2", t(`fields.${field}`)),
-    h(
-      "ol",
-      splitSteps(recipe[field]).map((step) => h("li", step)),
-    ),
-  ];
+  function procedure(field) {
+    const { steps, notes } = splitProcedure(recipe[field]);
+    return [
+      h("h2", t(`fields.${field}`)),
+      h(
+        "ol",
+        steps.map((step) => h("li", step)),
+      ),
+      notes.map((note) => h("p", note)),
+    ];
+  }
   const rows = recipe.ingredients.map((ingredient, index, all) => [
     ingredient.group !== all[index - 1]?.group && h("tr", h("td"), h("th", ingredient.group)),
     h(
@@ -65,8 +69,8 @@ function sheetOf(recipe, byline, book, words) {
     fact("storage", words.storage(recipe)),
     h("h2", t("fields.ingredients")),
     h("table", rows),
-    steps("procedureEn"),
-    spanishStatusOf(recipe) === "current" && steps("procedureEs"),
+    procedure("procedureEn"),
+    spanishStatusOf(recipe) === "current" && procedure("procedureEs"),
   );
 }
 

@@ -9,6 +9,7 @@ export default function PasteDialog({ title, hint, onClose }) {
   const [text, setText] = useState("");
   return (
     <FormDialog
+      worksOffline
       title={title}
       submit={t("common.continue")}
       task={{ run: () => onClose(text) }}

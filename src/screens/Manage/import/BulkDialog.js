@@ -1,13 +1,12 @@
 import ChoiceField from "../../../components/controls/ChoiceField.js";
 import FormDialog from "../../../components/overlays/FormDialog.js";
 import Text from "../../../components/Text.js";
-import { RECIPE_TYPES } from "../../../constants/recipes.js";
 import { importOverridesSchema } from "../../../domain/schemas/recipe.js";
 import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import ShelfLifeField from "../forms/ShelfLifeField.js";
 import SuggestingText from "../forms/SuggestingText.js";
-import { useScopeOptions } from "../forms/useLocationOptions.js";
+import { useScopeOptions, useTypeOptions } from "../forms/useOptions.js";
 import { useSchemaForm } from "../forms/useSchemaForm.js";
 import { useCatalog } from "../useCatalog.js";
 
@@ -25,17 +24,14 @@ function check({ shelfLifeDays, ...values }) {
 export default function BulkDialog({ title, onClose }) {
   const { t } = useWords();
   const { book } = useCatalog();
+  const types = useTypeOptions();
   const scopes = useScopeOptions();
   const { form, control, task } = useSchemaForm({ defaultValues: UNSET, check, save: onClose });
   const field = (name) => ({ control, name, label: t(`fields.${name}`) });
   return (
-    <FormDialog title={title} submit={t("import.apply")} task={task} onClose={onClose}>
+    <FormDialog worksOffline title={title} submit={t("import.apply")} task={task} onClose={onClose}>
       <Text tone="muted">{t("import.blankKeeps")}</Text>
-      <FormControl
-        as={ChoiceField}
-        {...field("type")}
-        options={RECIPE_TYPES.map((value) => ({ value, title: t(`types.${value}`) }))}
-      />
+      <FormControl as={ChoiceField} {...field("type")} options={types} />
       {["category", "station"].map((name) => (
         <SuggestingText
           key={name}

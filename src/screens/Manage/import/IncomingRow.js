@@ -8,7 +8,7 @@ import Tag from "../../../components/Tag.js";
 import { splitSteps } from "../../../domain/steps.js";
 import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
-import { useLocationName } from "../forms/useLocationOptions.js";
+import { useLocationName } from "../forms/useOptions.js";
 
 export default function IncomingRow({ recipe, isTicked, onTick, onEdit }) {
   const { t, line, shelfLife } = useWords();

@@ -34,7 +34,7 @@ export default function PastImports() {
     const message = skipped
       .map(({ name, reason }) => t(`undoReasons.${reason}`, { name }))
       .join("\n");
-    ask({ title: t("import.leftAlone"), message, answers: [{ title: t("common.done") }] });
+    ask({ title: t("import.leftAlone"), message });
   });
 
   if (imports.length === 0) return null;

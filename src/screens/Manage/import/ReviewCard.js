@@ -1,6 +1,5 @@
 import { useState } from "react";
 import Button from "../../../components/controls/Button.js";
-import ChoiceField from "../../../components/controls/ChoiceField.js";
 import Card from "../../../components/layout/Card.js";
 import Footer from "../../../components/layout/Footer.js";
 import Page from "../../../components/layout/Page.js";
@@ -9,8 +8,8 @@ import Progress from "../../../components/status/Progress.js";
 import Text from "../../../components/Text.js";
 import { LIMITS } from "../../../constants/limits.js";
 import { useKitchen } from "../../../context/ServicesContext.js";
-import { linkFault } from "../../../domain/links.js";
-import { suggestAllergens, suggestLinks } from "../../../domain/suggestions.js";
+import { splitSteps } from "../../../domain/steps.js";
+import { suggestAllergens } from "../../../domain/suggestions.js";
 import { useSettling } from "../../../hooks/useSettling.js";
 import { useTask } from "../../../hooks/useTask.js";
 import { useWords } from "../../../hooks/useWords.js";
@@ -19,12 +18,28 @@ import { wholeNumberIn } from "../../../utils/numbers.js";
 import AllergenField from "../forms/AllergenField.js";
 import AllergenHints from "../forms/AllergenHints.js";
 import ShelfLifeField from "../forms/ShelfLifeField.js";
+import { useSuggestedLinks } from "../forms/useSuggestedLinks.js";
 
-function linksFor(recipe, recipes) {
-  const preps = [...recipes.values()].filter((sub) => !linkFault(recipe, sub, recipes));
-  return suggestLinks(recipe.ingredients, preps).filter(
-    ({ index }) => !recipe.ingredients[index].recipeId,
-  );
+/** The ingredients, and any step that brings an allergen of its own, as a garnish or frying oil can. */
+function foodsOf({ ingredients, procedureEn }) {
+  const listed = suggestAllergens(ingredients).map(({ allergen }) => allergen);
+  const addsOne = (step) =>
+    suggestAllergens([step]).some(({ allergen }) => !listed.includes(allergen));
+  return [
+    ...ingredients,
+    ...splitSteps(procedureEn)
+      .map((item) => ({ item }))
+      .filter(addsOne),
+  ];
+}
+
+/** Finding no word is no reason to say "None": only the admin can. */
+function firstGuess(recipe, foods) {
+  const found = unique([
+    ...(recipe.allergens ?? []),
+    ...suggestAllergens(foods).map(({ allergen }) => allergen),
+  ]);
+  return found.length > 0 ? found : null;
 }
 
 /** One recipe with its suggestions filled in. Nothing counts until the admin confirms. */
@@ -32,23 +47,16 @@ export default function ReviewCard({ recipe, recipes, place, total, onNext }) {
   const { t, line } = useWords();
   const { api } = useKitchen();
   const { ingredients } = recipe;
-  const [offered] = useState(() => linksFor(recipe, recipes));
-  const [links, setLinks] = useState(offered.map(({ index }) => index));
-  const [allergens, setAllergens] = useState(() =>
-    unique([
-      ...(recipe.allergens ?? []),
-      ...suggestAllergens(ingredients).map(({ allergen }) => allergen),
-    ]),
-  );
+  const [links, linkField] = useSuggestedLinks(recipe, recipes, { areChosen: true });
+  const [foods] = useState(() => foodsOf(recipe));
+  const [allergens, setAllergens] = useState(() => firstGuess(recipe, foods));
   const [daysText, setDaysText] = useState(String(recipe.shelfLifeDays ?? ""));
   const shelfLifeDays = wholeNumberIn(daysText, 0, LIMITS.shelfLifeDays);
   const isMistyped = daysText.trim() !== "" && shelfLifeDays === null;
   const progress = t("common.placeOf", { place, total });
 
   const saving = useTask(async () => {
-    const subAt = (at) => offered.find(({ index }) => index === at && links.includes(at))?.recipeId;
-    const linked = ingredients.map((ingredient, at) => ({ recipeId: subAt(at), ...ingredient }));
-    const checked = { allergens, allergensStale: false, shelfLifeDays, ingredients: linked };
+    const checked = { allergens, allergensStale: false, shelfLifeDays, ...links };
     onNext(
       await api.saveRecipe(recipe.id, { ...recipe, ...checked, changeNote: t("review.note") }),
     );
@@ -65,25 +73,14 @@ export default function ReviewCard({ recipe, recipes, place, total, onNext }) {
           </Text>
           <Text>{ingredients.map(line).join("\n") || t("recipe.noIngredients")}</Text>
         </Card>
-        <AllergenHints ingredients={ingredients} />
+        <AllergenHints ingredients={foods} />
         <AllergenField
           label={t("fields.allergens")}
           hint={t("review.hint")}
           value={allergens}
           onChange={setAllergens}
         />
-        {offered.length > 0 && (
-          <ChoiceField
-            multiple
-            label={t("fields.linkedIds")}
-            options={offered.map(({ index, recipeId }) => ({
-              value: index,
-              title: recipes.get(recipeId).name,
-            }))}
-            value={links}
-            onChange={setLinks}
-          />
-        )}
+        {linkField}
         <ShelfLifeField
           value={daysText}
           onChange={setDaysText}

@@ -14,7 +14,7 @@ import { useSetting } from "../../../hooks/useSetting.js";
 import { useTask } from "../../../hooks/useTask.js";
 import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
-import { useLocationName } from "../forms/useLocationOptions.js";
+import { useLocationName } from "../forms/useOptions.js";
 
 export default function DevicesScreen() {
   const { t } = useWords();

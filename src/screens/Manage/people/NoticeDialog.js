@@ -7,7 +7,7 @@ import { useLocation } from "../../../hooks/useCrew.js";
 import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import FormText from "../forms/FormText.js";
-import { useLocationOptions } from "../forms/useLocationOptions.js";
+import { useLocationOptions } from "../forms/useOptions.js";
 import { useSchemaForm } from "../forms/useSchemaForm.js";
 import { useStableId } from "../forms/useStableId.js";
 

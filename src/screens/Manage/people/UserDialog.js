@@ -16,7 +16,7 @@ import { useTask } from "../../../hooks/useTask.js";
 import { useWords } from "../../../hooks/useWords.js";
 import FormControl from "../forms/FormControl.js";
 import FormText from "../forms/FormText.js";
-import { useLocationOptions } from "../forms/useLocationOptions.js";
+import { useLocationOptions } from "../forms/useOptions.js";
 import { useSchemaForm } from "../forms/useSchemaForm.js";
 import { useStableId } from "../forms/useStableId.js";
 
@@ -48,7 +48,6 @@ export default function UserDialog({ user, onClose }) {
           {code}
         </Text>
       ),
-      answers: [{ title: t("common.done") }],
     });
   }
 

@@ -42,7 +42,7 @@ export default function FillDayDialog({ date, onClose }) {
     const title = added > 0 ? t("prep.added", { count: added }) : t("prep.nothingToAdd");
     if (unavailable.length === 0) return overlays.toast(title);
     const message = t("prep.unavailable", { names: unavailable.join(", ") });
-    return ask({ title, message, answers: [{ title: t("common.done") }] });
+    return ask({ title, message });
   });
 
   function startTemplate() {

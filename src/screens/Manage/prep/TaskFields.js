@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import PickerField from "../../../components/controls/PickerField.js";
 import { factorForTarget } from "../../../domain/amounts/scale.js";
@@ -8,22 +7,7 @@ import { dotted, orderByText } from "../../../utils/text.js";
 import { factorLabel } from "../../Recipes/sheet/useScale.js";
 import FormControl from "../forms/FormControl.js";
 import FormText from "../forms/FormText.js";
-
-/** The location's book as options for a picker. */
-export function useRecipeOptions() {
-  const { recipeName } = useWords();
-  const book = useBook();
-  return useMemo(
-    () =>
-      book.search({}).found.map((recipe) => ({
-        id: recipe.id,
-        title: recipeName(recipe),
-        alias: `${recipe.name} ${recipe.nameEs}`,
-        detail: dotted(recipe.category, recipe.station),
-      })),
-    [book, recipeName],
-  );
-}
+import { useRecipeOptions } from "../forms/useOptions.js";
 
 /** A recipe, how much of it, and for whom. `prefix` places the three fields in the form. */
 export default function TaskFields({ control, prefix = "" }) {

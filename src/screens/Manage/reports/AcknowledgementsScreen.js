@@ -8,7 +8,7 @@ import { dateAndTime } from "../../../domain/dates.js";
 import { useServerPages } from "../../../hooks/useServerData.js";
 import { useWords } from "../../../hooks/useWords.js";
 import { dotted } from "../../../utils/text.js";
-import { useLocationName } from "../forms/useLocationOptions.js";
+import { useLocationName } from "../forms/useOptions.js";
 import CardList from "./CardList.js";
 
 function LocationProgress({ locationId, acknowledged, waiting }) {

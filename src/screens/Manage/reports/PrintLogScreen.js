@@ -26,8 +26,9 @@ export default function PrintLogScreen() {
   const today = useToday();
   const [[first, last], setRange] = useState([addDays(today, -6), today]);
   const [item, setItem] = useState("");
+  const location = useLocation();
   const filter = {
-    locationId: useLocation()?.id,
+    locationId: location?.id,
     from: startOfDate(first),
     to: startOfDate(addDays(last, 1)),
     item,
@@ -36,7 +37,11 @@ export default function PrintLogScreen() {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const download = useDownload("/printlog.csv", { ...filter, timeZone });
   const empty = (
-    <EmptyState icon="receipt-long" title={t("printLog.empty")} text={t("printLog.emptyText")} />
+    <EmptyState
+      icon="receipt-long"
+      title={t("printLog.empty", { name: location?.name })}
+      text={t("printLog.emptyText")}
+    />
   );
 
   return (

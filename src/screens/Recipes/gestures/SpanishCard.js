@@ -35,7 +35,7 @@ function FloatingCard({ room, recipe, rollUp, scale, onClose }) {
   const resize = useMemo(() => dragOf("width", "height", room, setDragged), [room]);
 
   return (
-    <View
+    <GestureHandlerRootView
       testID="spanish-card"
       role="region"
       lang="es"
@@ -65,7 +65,7 @@ function FloatingCard({ room, recipe, rollUp, scale, onClose }) {
           <Icon name="south-east" color={colors.onPrimary} />
         </View>
       </GestureDetector>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
@@ -74,12 +74,12 @@ export default function SpanishCard(props) {
   const styles = useStyles();
   const [room, setRoom] = useState(null);
   return (
-    <GestureHandlerRootView
+    <View
       style={[StyleSheet.absoluteFill, styles.room]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {room && <FloatingCard room={room} {...props} />}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

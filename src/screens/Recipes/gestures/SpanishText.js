@@ -5,13 +5,15 @@ import Stack from "../../../components/layout/Stack.js";
 import AllergenBadges from "../../../components/recipes/AllergenBadges.js";
 import Note from "../../../components/status/Note.js";
 import Text from "../../../components/Text.js";
-import { splitSteps } from "../../../domain/steps.js";
+import { splitProcedure } from "../../../domain/steps.js";
 import { useWords } from "../../../hooks/useWords.js";
 import StepText from "../sheet/StepText.js";
+import UnscaledTag from "../sheet/UnscaledTag.js";
 import { factorLabel } from "../sheet/useScale.js";
 
 function SpanishText({ recipe, rollUp, scale, fontSize }) {
   const { t, amount, itemName, storage } = useWords("es");
+  const { steps, notes } = splitProcedure(recipe.procedureEs);
   const sized = { fontSize, lineHeight: fontSize * 1.35 };
   const heading = (text) => (
     <Text bold tone="accent" style={sized}>
@@ -31,7 +33,7 @@ function SpanishText({ recipe, rollUp, scale, fontSize }) {
       )}
       <Stack>
         {heading(t("fields.procedureEn"))}
-        {splitSteps(recipe.procedureEs).map((step, index) => (
+        {steps.map((step, index) => (
           <Stack key={index} style={styles.step}>
             {heading(`${index + 1}.`)}
             <StepText recipe={recipe} step={step} number={index + 1} style={sized} />
@@ -49,13 +51,14 @@ function SpanishText({ recipe, rollUp, scale, fontSize }) {
               </Text>
               {[itemName(ingredient), ingredient.note].filter(Boolean).join(", ")}
             </Text>
+            <UnscaledTag ingredient={ingredient} factor={scale.factor} language="es" />
           </Fragment>
         ))}
       </Stack>
       <AllergenBadges detailed language="es" rollUp={rollUp} />
       <View style={styles.last}>
         {recipe.storage !== "" && heading(t("fields.storage"))}
-        <Text style={sized}>{storage(recipe)}</Text>
+        <Text style={sized}>{[storage(recipe), ...notes].join("\n\n").trim()}</Text>
       </View>
     </Page>
   );

@@ -40,6 +40,7 @@ export default function IngredientTable({ recipe: { ingredients, linkedIds }, bo
           )}
           <MeasureRow
             {...{ ingredient, amountLength }}
+            factor={scale.factor}
             measure={amounts[index].join("\n")}
             onOpen={
               book.recipes.has(ingredient.recipeId) &&

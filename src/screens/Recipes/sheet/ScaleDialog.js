@@ -8,10 +8,9 @@ import Sheet from "../../../components/overlays/Sheet.js";
 import { parseQuantity } from "../../../domain/amounts/quantity.js";
 import { factorForIngredient, factorForTarget, scaleYield } from "../../../domain/amounts/scale.js";
 import { useWords } from "../../../hooks/useWords.js";
-import { factorLabel } from "./useScale.js";
+import { factorLabel, isUsableFactor } from "./useScale.js";
 
 const PRESETS = [0.5, 1, 2, 3, 4].map((value) => ({ value, title: factorLabel(value) }));
-const [LEAST_FACTOR, MOST_FACTOR] = [0.001, 1000];
 
 const FACTOR_BY = {
   times({ text }) {
@@ -36,7 +35,7 @@ export default function ScaleDialog({ recipe, scale, onClose }) {
     Boolean,
   );
   const found = FACTOR_BY[way]({ text, recipe, ingredient, scale });
-  const factor = found >= LEAST_FACTOR && found <= MOST_FACTOR ? found : null;
+  const factor = isUsableFactor(found) ? found : null;
   const example = { times: "1.5", yield: recipe.yieldText, have: ingredient && amount(ingredient) }[
     way
   ];

@@ -1,7 +1,6 @@
 import Button from "../../../components/controls/Button.js";
 import Stack from "../../../components/layout/Stack.js";
 import Text from "../../../components/Text.js";
-import { LIMITS } from "../../../constants/limits.js";
 import { findStepTimes } from "../../../domain/steps.js";
 import { useSettling } from "../../../hooks/useSettling.js";
 import { useWords } from "../../../hooks/useWords.js";
@@ -16,7 +15,7 @@ function TimeButton({ recipe, number, time }) {
       kind="tonal"
       icon="timer"
       title={time.text}
-      disabled={isSettling}
+      resting={isSettling}
       onPress={() => start({ name, recipeId: recipe.id, durationSec: time.seconds })}
     />
   );
@@ -24,7 +23,7 @@ function TimeButton({ recipe, number, time }) {
 
 /** A step, and under it a full-size button for each time that it names. */
 export default function StepText({ recipe, step, number, style }) {
-  const times = findStepTimes(step).filter(({ seconds }) => seconds <= LIMITS.timerMinutes * 60);
+  const times = findStepTimes(step).filter(({ seconds }) => seconds);
   return (
     <Stack grow gap="tight">
       <Text size="lead" style={style}>

@@ -1,8 +1,9 @@
 import { View } from "react-native";
+import Card from "../../../components/layout/Card.js";
 import Stack from "../../../components/layout/Stack.js";
 import Text from "../../../components/Text.js";
 import { spanishStatusOf } from "../../../domain/spanish.js";
-import { splitSteps } from "../../../domain/steps.js";
+import { splitProcedure } from "../../../domain/steps.js";
 import { useWords } from "../../../hooks/useWords.js";
 import { themedStyles } from "../../../theme.js";
 import StepText from "./StepText.js";
@@ -12,10 +13,10 @@ export default function Steps({ recipe }) {
   const { t, language } = useWords();
   const styles = useStyles();
   const isSpanish = language === "es" && spanishStatusOf(recipe) === "current";
-  const steps = splitSteps(isSpanish ? recipe.procedureEs : recipe.procedureEn);
-  if (steps.length === 0) return <Text tone="muted">{t("recipe.noSteps")}</Text>;
+  const { steps, notes } = splitProcedure(isSpanish ? recipe.procedureEs : recipe.procedureEn);
+  if (steps.length + notes.length === 0) return <Text tone="muted">{t("recipe.noSteps")}</Text>;
 
-  return steps.map((step, index) => (
+  const numbered = steps.map((step, index) => (
     <Stack key={index} style={styles.step}>
       <View style={styles.number}>
         <Text bold tone="accent">
@@ -25,6 +26,20 @@ export default function Steps({ recipe }) {
       <StepText recipe={recipe} step={step} number={index + 1} />
     </Stack>
   ));
+  return (
+    <>
+      {numbered}
+      {notes.length > 0 && (
+        <Card>
+          {notes.map((note, index) => (
+            <Text key={index} bold={note.endsWith(":")}>
+              {note}
+            </Text>
+          ))}
+        </Card>
+      )}
+    </>
+  );
 }
 
 const useStyles = themedStyles(({ colors, sizes }) => ({

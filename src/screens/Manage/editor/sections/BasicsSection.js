@@ -2,18 +2,18 @@ import ChoiceField from "../../../../components/controls/ChoiceField.js";
 import SwitchRow from "../../../../components/controls/SwitchRow.js";
 import Grid from "../../../../components/layout/Grid.js";
 import { LIMITS } from "../../../../constants/limits.js";
-import { RECIPE_TYPES } from "../../../../constants/recipes.js";
 import { labelNameFrom } from "../../../../domain/recipes.js";
 import { useColumns } from "../../../../hooks/useColumns.js";
 import { useWords } from "../../../../hooks/useWords.js";
 import FormControl from "../../forms/FormControl.js";
 import FormText from "../../forms/FormText.js";
 import SuggestingText from "../../forms/SuggestingText.js";
-import { useScopeOptions } from "../../forms/useLocationOptions.js";
+import { useScopeOptions, useTypeOptions } from "../../forms/useOptions.js";
 
 export default function BasicsSection({ form, catalog }) {
   const { t } = useWords();
   const columns = Math.min(2, useColumns(380));
+  const types = useTypeOptions();
   const scopes = useScopeOptions();
   const field = (name) => ({ control: form.control, name, label: t(`fields.${name}`) });
 
@@ -31,11 +31,7 @@ export default function BasicsSection({ form, catalog }) {
       <FormText {...field("name")} autoCapitalize="words" onEdit={followName} />
       <FormText {...field("labelName")} counts={LIMITS.labelName} />
       <FormText {...field("nameEs")} />
-      <FormControl
-        as={ChoiceField}
-        {...field("type")}
-        options={RECIPE_TYPES.map((value) => ({ value, title: t(`types.${value}`) }))}
-      />
+      <FormControl as={ChoiceField} {...field("type")} options={types} />
       <SuggestingText {...field("category")} form={form} values={catalog.valuesOf("category")} />
       <SuggestingText {...field("station")} form={form} values={catalog.valuesOf("station")} />
       <FormText {...field("yieldText")} hint={t("editor.yieldHint")} autoCapitalize="none" />

@@ -5,7 +5,7 @@ import Row from "../../../../components/layout/Row.js";
 import Section from "../../../../components/layout/Section.js";
 import { useAsk } from "../../../../components/overlays/QuestionDialog.js";
 import AllergenBadges from "../../../../components/recipes/AllergenBadges.js";
-import { allergenChange, rollUpAllergens } from "../../../../domain/allergens.js";
+import { rollUpAllergens } from "../../../../domain/allergens.js";
 import { useWords } from "../../../../hooks/useWords.js";
 import { toggled } from "../../../../utils/collections.js";
 import { useSubRecipePicker } from "./useSubRecipePicker.js";
@@ -22,7 +22,7 @@ export default function LinksSection({ form, catalog, recipeId }) {
     const [before, after] = [linkedIds, nextIds].map((ids) =>
       rollUpAllergens({ ...form.getValues(), linkedIds: ids }, catalog.recipes),
     );
-    const lost = allergenChange(before, after)?.removed ?? [];
+    const lost = before.allergens.filter((allergen) => !after.allergens.includes(allergen));
     const question = {
       title: t("editor.unlinkTitle"),
       message: t("editor.unlinkText", { list: allergenList(lost) }),
