@@ -1,10 +1,11 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { chromiumOptions } from "./e2e/support/chromium.js";
 
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
-  workers: "75%",
+  workers: Math.min(3, availableParallelism()),
   // Generous, so that a slow computer fails nothing. No test waits for these to run out.
   timeout: 180_000,
   expect: { timeout: 20_000 },

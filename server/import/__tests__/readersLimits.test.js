@@ -5,7 +5,7 @@ import fc from "fast-check";
 import JSZip from "jszip";
 import Papa from "papaparse";
 import { LIMITS } from "../../../src/constants/limits.js";
-import { checkExportedRecipe } from "../readers/book.js";
+import { checkExportedRecipe } from "../readers/formats/book.js";
 import { codesOf, documentOf, read, word, workbookOf } from "./readersFixtures.js";
 
 /** Stores deflated bytes, then marks the entry as deflated, so its declared size is a lie. */

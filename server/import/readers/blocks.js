@@ -1,8 +1,8 @@
 import { foldText } from "../../../src/utils/text.js";
-import { tokensOfRows } from "./cards.js";
-import { readDocument } from "./document.js";
-import { readTable } from "./table.js";
-import { tokensOfLine } from "./tokens.js";
+import { readDocument } from "./documents/document.js";
+import { tokensOfLine } from "./documents/tokens.js";
+import { tokensOfRows } from "./sheets/cards.js";
+import { readTable } from "./sheets/table.js";
 
 // Sections of a published recipe that are no use at a station.
 const BACK_MATTER =

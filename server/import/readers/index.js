@@ -1,18 +1,20 @@
 import { extname, parse } from "node:path";
 import chardet from "chardet";
 import iconv from "iconv-lite";
-import { checkExportedRecipe } from "./book.js";
-import { looksLikeSheet, readDelimited } from "./delimited.js";
 import { addValue, cleanText } from "./draft.js";
+import { checkExportedRecipe } from "./formats/book.js";
+import { looksLikeSheet, readDelimited } from "./formats/delimited.js";
+import { readJson } from "./formats/json.js";
+import { readText } from "./formats/text.js";
 import { checkFileSize, checkRecipeCount } from "./guards.js";
-import { readJson } from "./json.js";
 import { Unreadable, describeProblem } from "./problems.js";
 import { finishRecipe } from "./recipe.js";
-import { readText } from "./text.js";
 
 // Every reading starts a thread, and these two libraries take longer to load than most files to read.
-const readWorkbook = async (...file) => (await import("./workbook.js")).readWorkbook(...file);
-const readWordDocument = async (...file) => (await import("./word.js")).readWordDocument(...file);
+const readWorkbook = async (...file) =>
+  (await import("./formats/workbook.js")).readWorkbook(...file);
+const readWordDocument = async (...file) =>
+  (await import("./formats/word.js")).readWordDocument(...file);
 
 /** Pasted text can be anything that was on the clipboard. */
 function readAnyText(text, context) {

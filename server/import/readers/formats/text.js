@@ -1,10 +1,10 @@
 import { parseDocument } from "yaml";
-import { LIMITS } from "../../../src/constants/limits.js";
-import { readBlocks } from "./blocks.js";
-import { cleanText, startsWithAmount } from "./draft.js";
-import { checkRowCount } from "./guards.js";
+import { LIMITS } from "../../../../src/constants/limits.js";
+import { readBlocks } from "../blocks.js";
+import { BOLD_LEVEL, readLabelled } from "../documents/tokens.js";
+import { cleanText, startsWithAmount } from "../draft.js";
+import { checkRowCount } from "../guards.js";
 import { textOfMarkdown } from "./markup.js";
-import { BOLD_LEVEL, readLabelled } from "./tokens.js";
 
 // Plain text and Markdown share one line-by-line reader: pasted text may be either, a cook's line
 // breaks matter where Markdown's don't, and problems are reported by line.

@@ -1,10 +1,10 @@
 import Papa from "papaparse";
-import { LIMITS } from "../../../src/constants/limits.js";
-import { readBlocks } from "./blocks.js";
-import { findHeader } from "./columns.js";
-import { checkColumnCount, checkRowCount } from "./guards.js";
-import { fieldOfLabel } from "./labels.js";
-import { Unreadable } from "./problems.js";
+import { LIMITS } from "../../../../src/constants/limits.js";
+import { readBlocks } from "../blocks.js";
+import { checkColumnCount, checkRowCount } from "../guards.js";
+import { fieldOfLabel } from "../labels.js";
+import { Unreadable } from "../problems.js";
+import { findHeader } from "../sheets/columns.js";
 
 const SAMPLE_LENGTH = 20_000;
 

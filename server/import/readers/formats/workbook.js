@@ -1,9 +1,9 @@
 import ExcelJS from "exceljs";
 import JSZip from "jszip";
-import { findUnit } from "../../../src/domain/amounts/units.js";
-import { readBlocks } from "./blocks.js";
-import { addValue, cleanText } from "./draft.js";
-import { checkColumnCount, checkRowCount, checkUnpackedSize } from "./guards.js";
+import { findUnit } from "../../../../src/domain/amounts/units.js";
+import { readBlocks } from "../blocks.js";
+import { addValue, cleanText } from "../draft.js";
+import { checkColumnCount, checkRowCount, checkUnpackedSize } from "../guards.js";
 
 // ExcelJS expands these ranges cell by cell. Unmerged, a merged value also shows only once.
 const UNREAD_PARTS = [

@@ -1,4 +1,4 @@
-import { foldText } from "../../../src/utils/text.js";
+import { foldText } from "../../../../src/utils/text.js";
 import { BOLD_LEVEL } from "./tokens.js";
 
 // A dish whose parts each have a title and an ingredient list is laid out just like a chapter of

@@ -1,8 +1,8 @@
-import { foldText } from "../../../src/utils/text.js";
-import { oneLine } from "./draft.js";
-import { fieldOfLabel } from "./labels.js";
-import { shorten } from "./recipe.js";
-import { isBlank, readAllergens } from "./values.js";
+import { foldText } from "../../../../src/utils/text.js";
+import { oneLine } from "../draft.js";
+import { fieldOfLabel } from "../labels.js";
+import { shorten } from "../recipe.js";
+import { isBlank, readAllergens } from "../values.js";
 
 // prettier-ignore
 const ANSWER_FIELDS = [

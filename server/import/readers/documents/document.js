@@ -1,10 +1,10 @@
+import { addValue, splitIngredientList, startDraft } from "../draft.js";
+import { shorten } from "../recipe.js";
+import { readAllergens } from "../values.js";
 import { splitRecipes } from "./boundaries.js";
-import { addValue, splitIngredientList, startDraft } from "./draft.js";
 import { markUnlabelledIngredients } from "./impliedLists.js";
 import { joinParts } from "./parts.js";
-import { shorten } from "./recipe.js";
 import { BOLD_LEVEL, isAmountLine, isInstruction, isNumberedStep } from "./tokens.js";
-import { readAllergens } from "./values.js";
 
 const BODY_FIELDS = new Set(["ingredients", "procedureEn", "procedureEs"]);
 const MANY_LINE_FIELDS = new Set([

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { LIMITS } from "../../../src/constants/limits.js";
-import { ALLERGENS, RECIPE_TYPES } from "../../../src/constants/recipes.js";
-import { Unreadable } from "./problems.js";
-import { shorten } from "./recipe.js";
+import { LIMITS } from "../../../../src/constants/limits.js";
+import { ALLERGENS, RECIPE_TYPES } from "../../../../src/constants/recipes.js";
+import { Unreadable } from "../problems.js";
+import { shorten } from "../recipe.js";
 
 const text = (limit) =>
   z

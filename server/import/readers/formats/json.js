@@ -1,9 +1,9 @@
-import { LIMITS } from "../../../src/constants/limits.js";
-import { addValue, cleanText, splitIngredientList, startDraft } from "./draft.js";
-import { checkJsonDepth, checkRecipeCount, checkRowCount } from "./guards.js";
-import { fieldOfLabel } from "./labels.js";
+import { LIMITS } from "../../../../src/constants/limits.js";
+import { addValue, cleanText, splitIngredientList, startDraft } from "../draft.js";
+import { checkJsonDepth, checkRecipeCount, checkRowCount } from "../guards.js";
+import { fieldOfLabel } from "../labels.js";
+import { Unreadable } from "../problems.js";
 import { textOfHtml } from "./markup.js";
-import { Unreadable } from "./problems.js";
 import { readText } from "./text.js";
 
 const DOCUMENT_KEYS = ["markdown", "md", "content", "body", "text"];

@@ -1,6 +1,6 @@
 import { DomUtils, parseDocument } from "htmlparser2";
 import { marked } from "marked";
-import { cleanText } from "./draft.js";
+import { cleanText } from "../draft.js";
 
 // Any other "<" is the cook's own: "hold <41°F", "<see prep>".
 const NOT_A_TAG =

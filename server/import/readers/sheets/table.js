@@ -1,10 +1,10 @@
-import { foldText } from "../../../src/utils/text.js";
+import { foldText } from "../../../../src/utils/text.js";
+import { addValue, splitIngredientList, startDraft, startsWithAmount } from "../draft.js";
+import { checkRecipeCount } from "../guards.js";
+import { isBlank, isYes } from "../values.js";
 import { findHeader, mapColumns } from "./columns.js";
-import { addValue, splitIngredientList, startDraft, startsWithAmount } from "./draft.js";
-import { checkRecipeCount } from "./guards.js";
 import { withoutListSyntax } from "./listCells.js";
 import { INGREDIENT_FIELDS, ingredientCells, isCostingRow } from "./rowCells.js";
-import { isBlank, isYes } from "./values.js";
 
 /** Where other amounts show that the comma is decimal, "1,250" and "1.250" are no longer in doubt. */
 function settleDecimalCommas(rows, index) {

@@ -1,7 +1,7 @@
-import { LIMITS } from "../../../src/constants/limits.js";
-import { foldText } from "../../../src/utils/text.js";
-import { startsWithAmount } from "./draft.js";
-import { fieldOfLabel } from "./labels.js";
+import { LIMITS } from "../../../../src/constants/limits.js";
+import { foldText } from "../../../../src/utils/text.js";
+import { startsWithAmount } from "../draft.js";
+import { fieldOfLabel } from "../labels.js";
 
 // Text, Word documents and recipe cards all become one stream of tokens. A token has `text` and
 // `row`, and may have: `level` (a heading's), `list` ("bullet" or "number"), `afterGap`,

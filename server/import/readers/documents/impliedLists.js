@@ -1,7 +1,7 @@
 import {
   readIngredientHeading,
   readIngredientLine,
-} from "../../../src/domain/amounts/ingredientLines.js";
+} from "../../../../src/domain/amounts/ingredientLines.js";
 import { couldBeTitle } from "./boundaries.js";
 import { cutBefore } from "./parts.js";
 import { BOLD_LEVEL, isAmountLine, isInstruction } from "./tokens.js";

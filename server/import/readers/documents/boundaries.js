@@ -1,5 +1,5 @@
-import { LIMITS } from "../../../src/constants/limits.js";
-import { readIngredientHeading } from "../../../src/domain/amounts/ingredientLines.js";
+import { LIMITS } from "../../../../src/constants/limits.js";
+import { readIngredientHeading } from "../../../../src/domain/amounts/ingredientLines.js";
 import { BOLD_LEVEL, isAmountLine, isNumberedStep } from "./tokens.js";
 
 // Finds where each recipe starts in a stream of tokens: at the title above its first section.

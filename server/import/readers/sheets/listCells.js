@@ -1,4 +1,4 @@
-import { cleanText, oneLine } from "./draft.js";
+import { cleanText, oneLine } from "../draft.js";
 
 const LIST = /^(?:\[(.*)\]|c\((.*)\))$/s;
 const QUOTED = /\s*(?:"((?:[^"\\]|\\.)*)"|'((?:[^'\\]|\\.)*)')\s*(?:,|$)/gsy;

@@ -1,5 +1,5 @@
-import { findUnit } from "../../../src/domain/amounts/units.js";
-import { fieldOfLabel } from "./labels.js";
+import { findUnit } from "../../../../src/domain/amounts/units.js";
+import { fieldOfLabel } from "../labels.js";
 
 // The header of a card's ingredient list. A costing card shows what was bought beside what is used,
 // and a production card several batch sizes, so most of the work is choosing the one right amount.

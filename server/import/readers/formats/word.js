@@ -1,10 +1,10 @@
 import { DomUtils, parseDocument } from "htmlparser2";
 import mammoth from "mammoth";
-import { readBlocks } from "./blocks.js";
-import { findHeader } from "./columns.js";
-import { cleanText } from "./draft.js";
-import { checkColumnCount, checkRowCount, checkUnpackedSize } from "./guards.js";
-import { BOLD_LEVEL, readLabelled } from "./tokens.js";
+import { readBlocks } from "../blocks.js";
+import { BOLD_LEVEL, readLabelled } from "../documents/tokens.js";
+import { cleanText } from "../draft.js";
+import { checkColumnCount, checkRowCount, checkUnpackedSize } from "../guards.js";
+import { findHeader } from "../sheets/columns.js";
 
 const CONVERSION = {
   ignoreEmptyParagraphs: false,

@@ -1,10 +1,10 @@
-import { takeAmount } from "../../../src/domain/amounts/phrase.js";
+import { takeAmount } from "../../../../src/domain/amounts/phrase.js";
+import { readLabelled } from "../documents/tokens.js";
+import { oneLine, startsWithAmount } from "../draft.js";
+import { fieldOfLabel } from "../labels.js";
+import { isYes, readAllergens } from "../values.js";
 import { readListHeader } from "./cardColumns.js";
-import { oneLine, startsWithAmount } from "./draft.js";
-import { fieldOfLabel } from "./labels.js";
 import { ingredientCells, isCostingRow } from "./rowCells.js";
-import { readLabelled } from "./tokens.js";
-import { isYes, readAllergens } from "./values.js";
 
 // A wider row is a record of some other table, and its first number is no amount.
 const MOST_CELLS_IN_A_LINE = 6;

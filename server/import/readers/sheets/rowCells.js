@@ -1,5 +1,5 @@
-import { findUnit } from "../../../src/domain/amounts/units.js";
-import { unitOfLabel } from "./labels.js";
+import { findUnit } from "../../../../src/domain/amounts/units.js";
+import { unitOfLabel } from "../labels.js";
 
 // What one row says, whether it stands in a table or on a card.
 
