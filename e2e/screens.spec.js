@@ -13,7 +13,7 @@ import { tourOffice, tourReports } from "./tour/manageTour.js";
 // The sample kitchen's logins fit a database once, so each tour has a server of its own.
 const test = base.extend({ own: ({ entry }, provide) => serveApp(entry, provide) });
 
-const QUICK_TOURS = ["tablet en", "phone es", "portrait es with long names"];
+const QUICK_TOURS = ["tablet en", "phone es"];
 const INSETS = { top: 47, bottom: 34 };
 
 const lengthen = (text, limit) =>

@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { createRequire } from "node:module";
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
@@ -15,7 +16,9 @@ export const EXPO_ENVIRONMENT = {
 };
 
 export function expoExport(options, cwd = ROOT) {
-  execFileSync(process.execPath, [EXPO_CLI, "export", ...options], {
+  // Metro would leave one of two cores idle.
+  const workers = String(Math.min(6, availableParallelism()));
+  execFileSync(process.execPath, [EXPO_CLI, "export", "--max-workers", workers, ...options], {
     cwd,
     env: { ...EXPO_ENVIRONMENT, NODE_ENV: "production" },
     // Its report goes to standard error, so that a caller's own output stays clean.

@@ -188,3 +188,21 @@ test("carrying over takes what is unfinished, and copying adds the rest, open", 
   await fill(admin, alder, next, { kind: "day", date });
   assert.deepEqual(await nextDay(), ["Aioli open", "Soup open"]);
 });
+
+test("a finished item reopens when its quantity changes, and not when it is reassigned", async ({
+  admin,
+  alder,
+  addRecipe,
+}) => {
+  const path = `/prep-items/${randomUUID()}`;
+  const recipeId = (await addRecipe("Aioli")).id;
+  const item = await admin.put(path, {
+    locationId: alder.id,
+    date: "2027-01-08",
+    recipeId,
+    targetQty: "12 qt",
+  });
+  await admin.post(`${path}/ticks`, { id: randomUUID(), done: true });
+  assert.equal((await admin.put(path, { ...item, assigneeId: admin.id })).status, "done");
+  assert.equal((await admin.put(path, { ...item, targetQty: "20 qt" })).status, "open");
+});

@@ -113,9 +113,16 @@ export function createTablet(serverUrl, { disk = createDisk(), keychain = new Ma
     },
     find: (name, { id }) => tablet.shown(name).find((item) => item.id === id),
 
-    print(itemText) {
+    print(itemText, fields) {
       const [authorId, prepDate] = [tablet.personId(), calendarDate(Date.now())];
-      const print = { itemText, chefId: authorId, prepDate, ...labelDates(prepDate, 3), qty: 1 };
+      const print = {
+        itemText,
+        chefId: authorId,
+        prepDate,
+        ...labelDates(prepDate, 3),
+        qty: 1,
+        ...fields,
+      };
       return tablet.actions.logPrint({ locationId: tablet.locationId(), authorId }, print);
     },
   };

@@ -46,6 +46,15 @@ test("a print whose reply is lost is sent again and logged once", async (t) => {
   assert.deepEqual([tablet.entries(), (await prints()).length], [[], 1]);
 });
 
+test("a reprint made offline puts no second batch on the shelf", async (t) => {
+  const { tablet, prints } = await openOffline(t);
+  await tablet.print("Lemons");
+  await tablet.print("Lemons", { reprintOf: tablet.shown("batches")[0].id });
+  assert.equal(tablet.shown("batches").length, 1);
+  await reconnect(tablet);
+  assert.deepEqual([tablet.shown("batches").length, (await prints()).length], [1, 2]);
+});
+
 test("a refused write is set aside, also after a restart, and the rest go through", async (t) => {
   const { tablet, item, admin, prints } = await openOffline(t);
   await tablet.actions.tick(item, true);

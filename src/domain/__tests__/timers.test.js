@@ -36,3 +36,7 @@ test("the next to end is the soonest that runs", () => {
 test("hours show from 60 minutes on", () => {
   assert.deepEqual([0, 65, 3599, 3600].map(countdownText), ["00:00", "01:05", "59:59", "1:00:00"]);
 });
+
+test("a timer rings however long after its end it is looked at", () => {
+  assert.equal(ringIfDue(RUNNING, 1_200_000).state, "ringing");
+});
