@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useNextCountdown } from "../../hooks/useTimers.js";
 import { useWords } from "../../hooks/useWords.js";
 import HeaderButton from "../layout/HeaderButton.js";
@@ -8,7 +8,8 @@ export default function CountdownChip() {
   const { t } = useWords();
   const navigation = useNavigation();
   const countdown = useNextCountdown();
-  if (!countdown) return null;
+  const isOnTimers = useRoute().name === "RunningTimers";
+  if (!countdown || isOnTimers) return null;
   return (
     <HeaderButton
       icon="timer"
