@@ -64,6 +64,14 @@ test("network listeners come and go over one native subscription", () => {
   expect([gone.mock.calls, staying.mock.calls]).toEqual([[], [[]]]);
 });
 
+test("a network state that is only repeated is no change", () => {
+  const heard = jest.fn();
+  device.onNetworkChange(heard);
+  for (const isConnected of [true, true, false, false, true])
+    addNetworkStateListener.mock.lastCall[0]({ isConnected });
+  expect(heard).toHaveBeenCalledTimes(3);
+});
+
 test("the language has no region", () => {
   expect(device.language()).toBe("es");
 });

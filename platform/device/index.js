@@ -3,6 +3,7 @@ import { getRandomValues, randomUUID } from "expo-crypto";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
+import isEqual from "fast-deep-equal";
 import { reportFailure } from "../../src/utils/reportFailure.js";
 import { onSleep, onWake } from "./appState.js";
 
@@ -30,8 +31,14 @@ function createKeepAwake() {
 
 function createNetworkEvents() {
   const callbacks = new Set();
+  let lastState;
   // Never removed: iOS can stop reporting for good once its last listener has gone.
-  addNetworkStateListener(() => callbacks.forEach((callback) => callback()));
+  addNetworkStateListener((state) => {
+    // Android repeats the same state whenever the link's speed changes, as on bad Wi-Fi.
+    if (isEqual(state, lastState)) return;
+    lastState = state;
+    callbacks.forEach((callback) => callback());
+  });
   return (callback) => {
     callbacks.add(callback);
     return () => void callbacks.delete(callback);

@@ -7,6 +7,7 @@ export default function Photo({ uri, label = "", fit = "cover", onLoad }) {
     <Image
       source={uri}
       recyclingKey={uri}
+      accessible={label !== ""}
       accessibilityLabel={label}
       cachePolicy={uri.startsWith("file:") ? "memory" : "memory-disk"}
       contentFit={fit}
