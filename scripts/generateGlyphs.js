@@ -2,6 +2,7 @@
 // font engine. Writes src/domain/labels/glyphs.js and the font's licence beside it.
 import { copyFileSync, readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import opentype from "opentype.js";
 
 const UNITS_PER_EM = 512;
 const CURVE_TOLERANCE = 0.75;
@@ -16,7 +17,6 @@ const LATIN_RANGES = [
 const EXTRAS = "ƠơƯư–—‘’“”•…⁄€™";
 
 const require = createRequire(import.meta.url);
-const opentype = require("opentype.js");
 const fontFile = (path) => require.resolve(`@expo-google-fonts/roboto-condensed/${path}`);
 const output = (name) => new URL(`../src/domain/labels/${name}`, import.meta.url);
 
