@@ -95,6 +95,21 @@ test("addresses, reload and back work, and a covered list mounts few rows", asyn
   await laptop.sees("This recipe is not in this location's book");
 });
 
+test("the browser's Back asks before a dialog's typed text is lost", async ({ group, open }) => {
+  const phone = await open(group.admin, { size: "phone" });
+  await phone.launch("/app/recipes");
+  await phone.tap("Home", "tab");
+  await phone.tap(/^Send Notice/);
+  await phone.fill({ Title: "86 the salmon" });
+  // Playwright's goBack waits for a navigation, and this one is called off.
+  const session = await phone.context.newCDPSession(phone.page);
+  const { entries, currentIndex } = await session.send("Page.getNavigationHistory");
+  await session.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+  await phone.tap("Keep editing");
+  await expect(phone.role("textbox", "Title")).toHaveValue("86 the salmon");
+  await expect(phone.page).toHaveURL(entries[currentIndex].url);
+});
+
 test("a wrong password is refused, and a deactivated cook is signed out and wiped", async ({
   group,
   open,
