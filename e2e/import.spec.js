@@ -51,6 +51,29 @@ test("a binder is previewed, imported, reviewed and undone", async ({ group, ope
   await laptop.sees(/Tahini Sauce: edited since/);
 });
 
+test("answering a question about a column keeps the ticks and the values set", async ({
+  group,
+  open,
+}) => {
+  const laptop = await open(group.admin);
+  await laptop.launch("/app/manage/import");
+  const sheet = "Name,Ingredients,Description\nBrine,1 cup salt,Boil it\nRub,1 cup sugar,Mix it";
+  await laptop.attach("Choose files", file("preps.csv", sheet));
+  await laptop.tap("New (2)", "tab");
+  await laptop.tap("Set fields for all 2");
+  await laptop.fill({ Station: "Pantry" });
+  await laptop.tap("Apply");
+  await laptop.tap(/^Rub/, "checkbox");
+  await laptop.tap("Problems (1)", "tab");
+  await laptop.tap(/^Procedure/, "radio");
+  await laptop.sees("Problems (0)");
+  await laptop.tap("Import 1 recipe");
+  await laptop.sees("1 created, 0 updated");
+  await laptop.launch();
+  await laptop.openRecipe("Brine");
+  await laptop.sees("Pantry", "Boil it");
+});
+
 test("pasted text keeps its accents, and the export reads back as the same book", async ({
   group,
   open,

@@ -1,30 +1,43 @@
 import { useState } from "react";
 
-const suggestedIn = ({ recipes }) =>
-  new Set(recipes.filter(({ action }) => action !== "skip").map(({ index }) => index));
+const originOf = ({ source, name, locationName }) =>
+  JSON.stringify([source.file, source.row, name, locationName]);
+
+/** A new reading numbers its recipes anew. Gives a function that moves choices to the new numbers. */
+function renumbering(before, after) {
+  const oldIndexes = new Map();
+  for (const recipe of before.recipes) {
+    const origin = originOf(recipe);
+    oldIndexes.set(origin, [...(oldIndexes.get(origin) ?? []), recipe.index]);
+  }
+  const moves = after.recipes.map((recipe) => [
+    oldIndexes.get(originOf(recipe))?.shift(),
+    recipe.index,
+  ]);
+  return (byIndex) => Object.fromEntries(moves.map(([from, to]) => [to, byIndex[from]]));
+}
 
 /** An import's preview, with the admin's ticks and the values that they set for many recipes at once. */
 export function useImportPlan(first) {
   const [preview, setPreview] = useState(first);
-  const [ticked, setTicked] = useState(() => suggestedIn(first));
+  const [ticks, setTicks] = useState({});
   const [overrides, setOverrides] = useState({});
+  const chosen = preview.recipes.filter(({ index, action }) => ticks[index] ?? action !== "skip");
 
   return {
     preview,
-    ticked,
+    ticked: new Set(chosen.map(({ index }) => index)),
     overrides,
 
-    /** A new reading numbers its recipes anew. */
     replace(next) {
+      const renumber = renumbering(preview, next);
       setPreview(next);
-      setTicked(suggestedIn(next));
-      setOverrides({});
+      setTicks(renumber);
+      setOverrides(renumber);
     },
 
     tick(indexes, isOn) {
-      const next = new Set(ticked);
-      indexes.forEach((index) => (isOn ? next.add(index) : next.delete(index)));
-      setTicked(next);
+      setTicks({ ...ticks, ...Object.fromEntries(indexes.map((index) => [index, isOn])) });
     },
 
     override(indexes, values) {
@@ -32,13 +45,11 @@ export function useImportPlan(first) {
       setOverrides({ ...overrides, ...Object.fromEntries(changed) });
     },
 
-    choices: preview.recipes
-      .filter(({ index }) => ticked.has(index))
-      .map(({ index, match }) => ({
-        index,
-        action: match ? "update" : "create",
-        version: match?.version,
-        ...overrides[index],
-      })),
+    choices: chosen.map(({ index, match }) => ({
+      index,
+      action: match ? "update" : "create",
+      version: match?.version,
+      ...overrides[index],
+    })),
   };
 }
