@@ -77,6 +77,6 @@ const useStyles = themedStyles(({ colors, isTablet }) => ({
     paddingBottom: 6,
     ...(!isTablet && { flexDirection: "row", alignItems: "center" }),
   },
-  name: isTablet ? { flexGrow: 1 } : { flex: 1 },
+  name: isTablet ? { flexGrow: 1 } : { flex: 1, minWidth: 0 },
   button: { paddingHorizontal: 4 },
 }));
