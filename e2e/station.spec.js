@@ -16,7 +16,8 @@ test("the Spanish card resizes by touch between 300 and 900, and its text scales
   await tablet.sees("2 tazas Aceite");
 
   const [card, corner] = [tablet.part("spanish-card"), tablet.part("spanish-card-corner")];
-  await tablet.drag(corner, 305, 40);
+  // Far past the limit: the move that starts a pan is not counted, and a busy browser merges moves.
+  await tablet.drag(corner, 900, 40);
   await expect(card).toHaveCSS("width", "900px");
   await expect(tablet.text("Licúa.")).toHaveCSS("font-size", "38px");
   await tablet.drag(corner, -900);
