@@ -1,17 +1,14 @@
 import { useState } from "react";
+import { groupBy } from "../../../utils/collections.js";
 
 const originOf = ({ source, name, locationName }) =>
   JSON.stringify([source.file, source.row, name, locationName]);
 
 /** A new reading numbers its recipes anew. Gives a function that moves choices to the new numbers. */
 function renumbering(before, after) {
-  const oldIndexes = new Map();
-  for (const recipe of before.recipes) {
-    const origin = originOf(recipe);
-    oldIndexes.set(origin, [...(oldIndexes.get(origin) ?? []), recipe.index]);
-  }
+  const earlier = groupBy(before.recipes, originOf);
   const moves = after.recipes.map((recipe) => [
-    oldIndexes.get(originOf(recipe))?.shift(),
+    earlier.get(originOf(recipe))?.shift()?.index,
     recipe.index,
   ]);
   return (byIndex) => Object.fromEntries(moves.map(([from, to]) => [to, byIndex[from]]));
